@@ -1,0 +1,19 @@
+import { createListeners } from './listeners';
+
+/** Records what the app hands to the system in `calls`, as `{name, value}`. */
+export function createLinkingStandIn({ initialUrl = null } = {}) {
+    const listeners = createListeners();
+    const calls = [];
+    const createRecorder = name => async value => {
+        calls.push({ name, value });
+    };
+    return {
+        getInitialUrl: async () => initialUrl,
+        subscribe: listeners.subscribe,
+        openUrl: createRecorder('openUrl'),
+        openSettings: createRecorder('openSettings'),
+        shareText: createRecorder('shareText'),
+        receiveUrl: listeners.notify,
+        calls,
+    };
+}

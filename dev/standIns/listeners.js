@@ -1,0 +1,15 @@
+/** The subscription half of a stand-in: `subscribe` returns its own unsubscribe function. */
+export function createListeners() {
+    const listeners = new Set();
+    return {
+        subscribe(listener) {
+            listeners.add(listener);
+            return () => {
+                listeners.delete(listener);
+            };
+        },
+        notify(value) {
+            [...listeners].forEach(listener => listener(value));
+        },
+    };
+}

@@ -1,0 +1,48 @@
+const SECURE_NAME_PATTERN = /^[\w.-]+$/;
+
+/**
+ * Everything that a device keeps across a restart.
+ *
+ * @returns {{secureValues: Map<string, string>, databases: Map<string, Map<string, string>>}}
+ */
+export function createDeviceStorage() {
+    return { secureValues: new Map(), databases: new Map() };
+}
+
+/** Enforces expo-secure-store's rule for names. */
+function checkSecureName(name) {
+    if (!SECURE_NAME_PATTERN.test(name)) {
+        throw new Error(`secure storage name "${name}" does not match ${SECURE_NAME_PATTERN}`);
+    }
+    return name;
+}
+
+export function createMemorySecureStorage({ secureValues }) {
+    return {
+        get: async name => secureValues.get(checkSecureName(name)) ?? null,
+        async set(name, value) {
+            secureValues.set(checkSecureName(name), value);
+        },
+        async remove(name) {
+            secureValues.delete(checkSecureName(name));
+        },
+    };
+}
+
+export function createMemoryKeyValueStorage({ databases }) {
+    return {
+        open(databaseName) {
+            if (!databases.has(databaseName)) {
+                databases.set(databaseName, new Map());
+            }
+            const values = databases.get(databaseName);
+            return {
+                getMany: async names => Object.fromEntries(names.map(name => [name, values.get(name) ?? null])),
+                setMany: async entries => Object.entries(entries).forEach(([name, value]) => values.set(name, value)),
+                removeMany: async names => names.forEach(name => values.delete(name)),
+                getAllKeys: async () => [...values.keys()],
+                clear: async () => values.clear(),
+            };
+        },
+    };
+}
