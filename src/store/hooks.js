@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useEffectEvent } from 'react';
+import { createContext, useContext, useEffect, useRef } from 'react';
 
 export const ServicesContext = createContext(null);
 
@@ -20,10 +20,14 @@ export function useMessenger() {
 /** Calls the latest `listener` for each `name` event while the component is mounted. */
 export function useMessengerEvent(name, listener) {
     const { events } = useMessenger();
-    const onEvent = useEffectEvent(listener);
+    const listenerRef = useRef(listener);
 
     useEffect(() => {
-        const handleEvent = (...eventArguments) => onEvent(...eventArguments);
+        listenerRef.current = listener;
+    });
+
+    useEffect(() => {
+        const handleEvent = (...eventArguments) => listenerRef.current(...eventArguments);
         events.on(name, handleEvent);
         return () => events.off(name, handleEvent);
     }, [events, name]);

@@ -3,7 +3,9 @@ import { formatRetryDelay } from './general';
 
 export default {
     username_unavailable: 'Username unavailable',
+    server_address_invalid: 'Choose a server with an https:// address first.',
     invalid_credentials: 'Wrong username or password',
+    other_account_signed_in: 'This device is signed in to a different account.',
     password_incorrect: 'Wrong password',
     device_limit_reached: `You can use up to ${MAX_DEVICE_KEY_COUNT} devices. Remove one to add this one.`,
     locked_out: ({ remainingMs }) =>

@@ -1,13 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { INITIAL_SESSION_STATE } from '~/services/account/sessionState';
+
 const initialState = {
-    /** @type {'loading' | 'signedOut' | 'locked' | 'unlocked'} */
-    phase: 'loading',
-    accountId: null,
-    username: null,
-    serverUrl: null,
-    /** @type {'unauthorized' | 'revoked' | null} Set when the server, not the user, ended the session. */
-    signOutReason: null,
+    ...INITIAL_SESSION_STATE,
     /** @type {'connecting' | 'online' | 'offline'} */
     connectionState: 'connecting',
 };

@@ -1,0 +1,11 @@
+export const INITIAL_SESSION_STATE = {
+    /** @type {'loading' | 'signedOut' | 'locked' | 'unlocked'} */
+    phase: 'loading',
+    accountId: null,
+    username: null,
+    serverUrl: null,
+    /** True from sign-up or sign-in until the steps that follow them are finished. */
+    isOnboarding: false,
+    /** @type {'unauthorized' | 'revoked' | null} Set when the server, not the user, ended the session. */
+    signOutReason: null,
+};
