@@ -1,0 +1,140 @@
+import { v4 as createUuid } from 'uuid';
+
+import { AppError } from '~/global/errors';
+
+import { PAYLOAD_VERSION } from '../payloads';
+import { isWithinModificationWindow } from '../payloads/modificationWindow';
+
+const isRoomAdmin = conversation => conversation.room?.role === 'admin';
+
+/** Turns what the user does into payloads. Each is applied locally and queued for sending in one transaction. */
+export function createComposer({ records, conversations, history, outbox, identity, adapters }) {
+    const { clock, crypto } = adapters;
+
+    /** The outbox adds the recipient fields and `room_key` when it seals the payload. */
+    function createPayload(conversation, payloadType, content) {
+        return {
+            payload_version: PAYLOAD_VERSION,
+            payload_type: payloadType,
+            message_id: createUuid({ random: crypto.generateRandomBytes(16) }),
+            conversation_id: conversation.id,
+            sender_account_id: identity.accountId,
+            sender_key_id: identity.deviceKeyId,
+            sent_at: clock.now(),
+            expires_in_seconds: conversation.expiresInSeconds,
+            ...(conversation.timerRevision > 0 && { timer_revision: conversation.timerRevision }),
+            content,
+        };
+    }
+
+    async function readOpenConversation(transaction, conversationId) {
+        const conversation = await conversations.get(conversationId, transaction);
+        if (conversation.closedReason) {
+            throw new AppError('conversation_closed');
+        }
+        return conversation;
+    }
+
+    async function submit(transaction, conversation, payloadType, content) {
+        const payload = createPayload(conversation, payloadType, content);
+        const { message } = await history.applyPayload(transaction, {
+            payload,
+            senderUsername: identity.username,
+            isSenderAdmin: isRoomAdmin(conversation),
+            status: 'sending',
+        });
+        await outbox.enqueue(transaction, payload);
+        return message;
+    }
+
+    async function validateText(conversationId, text) {
+        const trimmedText = text.trim();
+        if (trimmedText === '') {
+            throw new AppError('message_empty');
+        }
+        if (crypto.encodeUtf8(trimmedText).length > (await outbox.getMaxTextBytes(conversationId))) {
+            throw new AppError('message_too_long');
+        }
+        return trimmedText;
+    }
+
+    /** Returns the stored message. A forwarded text leaves the conversation's draft alone; any other replaces it. */
+    function sendText(conversationId, { text, replyTo, isForwarded }) {
+        return records.transact(async transaction => {
+            const conversation = await readOpenConversation(transaction, conversationId);
+            const message = await submit(transaction, conversation, 'text', {
+                text: await validateText(conversationId, text),
+                ...(replyTo && { reply_to: replyTo }),
+                ...(isForwarded && { is_forwarded: true }),
+            });
+            if (!isForwarded) {
+                await conversations.patchDraft(transaction, conversationId, { text: '', replyTo: null });
+            }
+            return message;
+        });
+    }
+
+    function submitAmendment(messageKey, payloadType, createContent) {
+        return records.transact(async transaction => {
+            const message = await history.getMessage(messageKey, transaction);
+            if (!message || message.type === 'deleted') {
+                throw new AppError('message_not_found');
+            }
+            const conversation = await readOpenConversation(transaction, message.conversationId);
+            await submit(transaction, conversation, payloadType, await createContent(message));
+        });
+    }
+
+    function canModify(message) {
+        const hasContent = message.type === 'text' || message.type === 'attachment';
+        return message.isOutgoing && hasContent && isWithinModificationWindow(message, clock.now());
+    }
+
+    function assertModifiable(message) {
+        if (!canModify(message)) {
+            throw new AppError('message_not_modifiable');
+        }
+    }
+
+    /** A null `emoji` withdraws the user's reaction. */
+    function react(messageKey, emoji) {
+        return submitAmendment(messageKey, 'reaction', message => ({
+            target: messageKey,
+            revision: (message.reactionVersions?.[identity.accountId]?.revision ?? 0) + 1,
+            emoji,
+        }));
+    }
+
+    function edit(messageKey, text) {
+        return submitAmendment(messageKey, 'edit', async message => {
+            assertModifiable(message);
+            return {
+                target_message_id: message.messageId,
+                revision: (message.editVersion?.revision ?? 0) + 1,
+                text: await validateText(message.conversationId, text),
+            };
+        });
+    }
+
+    function deleteForEveryone(messageKey) {
+        return submitAmendment(messageKey, 'deletion', message => {
+            assertModifiable(message);
+            return { target_message_id: message.messageId };
+        });
+    }
+
+    /** A null `expiresInSeconds` turns disappearing messages off. */
+    function setTimer(conversationId, expiresInSeconds) {
+        return records.transact(async transaction => {
+            const conversation = await readOpenConversation(transaction, conversationId);
+            if (conversation.kind === 'room' && !isRoomAdmin(conversation)) {
+                throw new AppError('timer_admin_only');
+            }
+            // The clock keeps the revision of a new device, which has seen no earlier one, above those of the others.
+            const timerRevision = Math.max(conversation.timerRevision + 1, clock.now());
+            await submit(transaction, { ...conversation, expiresInSeconds, timerRevision }, 'timer', {});
+        });
+    }
+
+    return { createPayload, sendText, react, edit, deleteForEveryone, setTimer, canModify };
+}
