@@ -1,0 +1,61 @@
+//! Periodic deletion of expired data. Every sweep is idempotent.
+
+use std::str::FromStr;
+
+use actix_web::web;
+use apalis::prelude::{Data, WorkerBuilder, WorkerError};
+use apalis_cron::{CronScheduler, Tick};
+use cron::Schedule;
+use sqlx::PgPool;
+use tokio_util::sync::CancellationToken;
+
+use crate::database::{self, SWEEP_LOCK_ID};
+use crate::error::ApiResult;
+use crate::state::AppState;
+
+const EVERY_TEN_MINUTES: &str = "0 */10 * * * *";
+/// One connection holds the advisory lock while the other runs the sweeps.
+const CONNECTION_COUNT: u32 = 2;
+
+pub async fn run_until(
+    state: web::Data<AppState>,
+    shutdown: CancellationToken,
+) -> anyhow::Result<()> {
+    let pool = database::create_pool(&state.config.database, CONNECTION_COUNT);
+    WorkerBuilder::new("sweeps")
+        .backend(CronScheduler::new(Schedule::from_str(EVERY_TEN_MINUTES)?))
+        .data(pool)
+        .data(state)
+        .build(handle_tick)
+        .run_until(async move {
+            shutdown.cancelled().await;
+            Ok::<(), WorkerError>(())
+        })
+        .await?;
+    Ok(())
+}
+
+async fn handle_tick(_: Tick, pool: Data<PgPool>, state: Data<web::Data<AppState>>) {
+    state.rate_limits.remove_idle_keys();
+    // The cause was logged when it was converted to an ApiError.
+    if run_sweeps(&pool, &state).await.is_err() {
+        tracing::warn!("a sweep failed and will run again at the next tick");
+        state.metrics.sweep_failures.inc();
+    }
+}
+
+/// Runs every sweep once, unless another node is running them.
+pub async fn run_sweeps(pool: &PgPool, _state: &AppState) -> ApiResult<()> {
+    let mut lock_transaction = pool.begin().await?;
+    let is_locked = sqlx::query_scalar!(
+        r#"SELECT pg_try_advisory_xact_lock($1) AS "is_locked!""#,
+        SWEEP_LOCK_ID
+    )
+    .fetch_one(&mut *lock_transaction)
+    .await?;
+    if !is_locked {
+        return Ok(());
+    }
+
+    Ok(lock_transaction.commit().await?)
+}

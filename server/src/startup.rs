@@ -1,0 +1,139 @@
+//! Assembles one node and runs it until shutdown.
+
+use std::net::{SocketAddr, TcpListener};
+use std::sync::Arc;
+
+use actix_web::dev::Server;
+use actix_web::middleware::from_fn;
+use actix_web::web::Data;
+use actix_web::{App, HttpServer};
+use anyhow::Context;
+use tokio_util::sync::CancellationToken;
+use utoipa_actix_web::AppExt;
+
+use crate::clock::Clock;
+use crate::config::Config;
+use crate::http::{extractor_errors, middleware};
+use crate::state::AppState;
+use crate::{database, jobs, metrics, routes, tls};
+
+const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
+
+pub struct Application {
+    state: Data<AppState>,
+    address: SocketAddr,
+    metrics_address: Option<SocketAddr>,
+    api_server: Server,
+    metrics_server: Option<Server>,
+}
+
+impl Application {
+    /// Migrates the database and binds the ports. Requests are served once `run_until` is awaited.
+    pub async fn build(config: Config, clock: Arc<dyn Clock>) -> anyhow::Result<Self> {
+        let listener = bind_listener(config.listen_address, "TACET_LISTEN_ADDRESS")?;
+        let metrics_listener = config
+            .metrics_address
+            .map(|address| bind_listener(address, "TACET_METRICS_ADDRESS"))
+            .transpose()?;
+        database::run_migrations(&config.database).await?;
+        tokio::fs::create_dir_all(&config.attachment_directory)
+            .await
+            .context("cannot create TACET_ATTACHMENT_DIRECTORY")?;
+
+        let state = Data::new(AppState::new(config, clock));
+        Ok(Self {
+            address: listener.local_addr()?,
+            metrics_address: metrics_listener
+                .as_ref()
+                .map(TcpListener::local_addr)
+                .transpose()?,
+            api_server: create_api_server(listener, state.clone())?,
+            metrics_server: metrics_listener
+                .map(|listener| metrics::create_server(listener, state.clone()))
+                .transpose()?,
+            state,
+        })
+    }
+
+    pub fn url(&self) -> String {
+        let scheme = if self.state.config.tls.is_some() {
+            "https"
+        } else {
+            "http"
+        };
+        format!("{scheme}://{}", self.address)
+    }
+
+    pub fn metrics_address(&self) -> Option<SocketAddr> {
+        self.metrics_address
+    }
+
+    pub fn state(&self) -> Data<AppState> {
+        self.state.clone()
+    }
+
+    /// Serves until `shutdown` is cancelled, then finishes the requests in progress.
+    pub async fn run_until(self, shutdown: CancellationToken) -> anyhow::Result<()> {
+        let run_metrics_server = async {
+            match self.metrics_server {
+                Some(server) => serve_until(server, &shutdown).await,
+                None => Ok(()),
+            }
+        };
+        tokio::try_join!(
+            serve_until(self.api_server, &shutdown),
+            run_metrics_server,
+            jobs::run_until(self.state, shutdown.clone()),
+        )?;
+        Ok(())
+    }
+}
+
+fn bind_listener(address: SocketAddr, variable_name: &str) -> anyhow::Result<TcpListener> {
+    TcpListener::bind(address)
+        .with_context(|| format!("cannot listen on {address}; free it or change {variable_name}"))
+}
+
+fn create_api_server(listener: TcpListener, state: Data<AppState>) -> anyhow::Result<Server> {
+    let tls_config = state
+        .config
+        .tls
+        .as_ref()
+        .map(tls::load_server_config)
+        .transpose()?;
+    let worker_count = state.config.worker_count;
+    let server = HttpServer::new(move || {
+        let config = &state.config;
+        let pool = database::create_pool(&config.database, config.connections_per_worker);
+        App::new()
+            .app_data(state.clone())
+            .app_data(Data::new(pool))
+            .configure(extractor_errors::configure)
+            .into_utoipa_app()
+            .configure(routes::configure)
+            .into_app()
+            .wrap(from_fn(middleware::enforce_body_stall_timeout))
+            .wrap(middleware::create_default_headers())
+            .wrap(middleware::create_cors(&config.cors_origins))
+            .wrap(from_fn(middleware::record_request))
+    })
+    .workers(worker_count)
+    .disable_signals()
+    .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS);
+    let server = match tls_config {
+        Some(tls_config) => server.listen_rustls_0_23(listener, tls_config)?,
+        None => server.listen(listener)?,
+    };
+    Ok(server.run())
+}
+
+async fn serve_until(server: Server, shutdown: &CancellationToken) -> anyhow::Result<()> {
+    let handle = server.handle();
+    let stop_on_shutdown = async {
+        shutdown.cancelled().await;
+        handle.stop(true).await;
+        Ok(())
+    };
+    tokio::try_join!(server, stop_on_shutdown)?;
+    Ok(())
+}

@@ -1,0 +1,29 @@
+use std::sync::Arc;
+
+use crate::clock::Clock;
+use crate::config::Config;
+use crate::metrics::Metrics;
+use crate::rate_limits::RateLimits;
+use crate::secret_hasher::SecretHasher;
+
+/// What all workers of one node share. Handlers receive it as `Data<AppState>`, and their worker's
+/// own pool as `Data<PgPool>`.
+pub struct AppState {
+    pub config: Config,
+    pub clock: Arc<dyn Clock>,
+    pub rate_limits: RateLimits,
+    pub secret_hasher: SecretHasher,
+    pub metrics: Metrics,
+}
+
+impl AppState {
+    pub fn new(config: Config, clock: Arc<dyn Clock>) -> Self {
+        Self {
+            clock,
+            rate_limits: RateLimits::new(&config.rates),
+            secret_hasher: SecretHasher::new(config.hash_concurrency),
+            metrics: Metrics::default(),
+            config,
+        }
+    }
+}

@@ -1,0 +1,4 @@
+//! Integration tests: real HTTP and WebSocket calls, with a fresh PostgreSQL database per test.
+
+mod health;
+mod helpers;
