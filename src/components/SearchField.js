@@ -1,0 +1,56 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '~/global/theme';
+
+import AppIcon from './AppIcon';
+import IconButton from './IconButton';
+import { useAppTheme } from './useAppTheme';
+
+/** `label` is both the accessible name and the placeholder. */
+export default function SearchField({ label, value, onChangeText, style, ...inputProps }) {
+    const { colors, dark } = useAppTheme();
+    return (
+        <View style={[styles.field, { backgroundColor: colors.surfaceRaised }, style]}>
+            <AppIcon name="magnify" size={20} color="textSecondary" />
+            <TextInput
+                aria-label={label}
+                placeholder={label}
+                value={value}
+                onChangeText={onChangeText}
+                autoCapitalize="none"
+                autoCorrect={false}
+                returnKeyType="search"
+                cursorColor={colors.accent}
+                selectionColor={colors.accent}
+                placeholderTextColor={colors.textSecondary}
+                keyboardAppearance={dark ? 'dark' : 'light'}
+                maxFontSizeMultiplier={2}
+                style={[styles.input, { color: colors.text }]}
+                {...inputProps}
+            />
+            {value !== '' && (
+                <IconButton
+                    icon="close-circle"
+                    label="Clear"
+                    size={18}
+                    color="textSecondary"
+                    onPress={() => onChangeText('')}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md, borderRadius: RADIUS.pill },
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: MIN_TOUCH_SIZE,
+        paddingHorizontal: SPACING.sm,
+        fontFamily: TYPOGRAPHY.body.fontFamily,
+        fontSize: TYPOGRAPHY.body.fontSize,
+        outlineWidth: 0,
+        outlineStyle: 'solid',
+    },
+});

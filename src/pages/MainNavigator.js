@@ -1,0 +1,60 @@
+import { useEffect, useState } from 'react';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+
+import { useAppTheme } from '~/components/ThemeProvider';
+import { hideToast } from '~/components/toast';
+
+import conversationScreens from './conversation/screens';
+import homeScreens from './home/screens';
+import mediaScreens from './media/screens';
+import roomScreens from './room/screens';
+import settingsScreens from './settings/screens';
+import { useStackOptions } from './stackOptions';
+
+const Stack = createStackNavigator();
+
+const SCREENS = [...homeScreens, ...roomScreens, ...conversationScreens, ...mediaScreens, ...settingsScreens];
+
+/**
+ * The navigator of the unlocked app. `initialState` restores the screens that were open before a lock.
+ * `pendingLink` is the URL that opened the app; `onLinkHandled` is called after it has been opened.
+ */
+export default function MainNavigator({ initialState, onStateChange, pendingLink, onLinkHandled }) {
+    const theme = useAppTheme();
+    const stackOptions = useStackOptions();
+    const navigationRef = useNavigationContainerRef();
+    const [isReady, setIsReady] = useState(false);
+
+    useEffect(() => {
+        if (isReady && pendingLink) {
+            navigationRef.navigate('Profile', { code: pendingLink });
+            onLinkHandled();
+        }
+    }, [isReady, pendingLink, navigationRef, onLinkHandled]);
+
+    // A toast can hold message text, which must not stay visible over Lock.
+    useEffect(() => hideToast, []);
+
+    return (
+        <NavigationContainer
+            ref={navigationRef}
+            theme={theme.navigation}
+            initialState={initialState}
+            onStateChange={onStateChange}
+            onReady={() => setIsReady(true)}
+            documentTitle={{ enabled: false }}
+        >
+            <Stack.Navigator initialRouteName="Chats" screenOptions={stackOptions}>
+                {SCREENS.map(screen => (
+                    <Stack.Screen
+                        key={screen.name}
+                        name={screen.name}
+                        component={screen.component}
+                        options={screen.options}
+                    />
+                ))}
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}
