@@ -1,0 +1,159 @@
+import { openTestLocalStore } from '../../../dev/testing/testLocalStore';
+import {
+    loadLatestMessages,
+    loadNewerMessages,
+    loadOlderMessages,
+    openTimeline,
+    revealMessage,
+} from '../actions/timeline';
+import { MAX_WINDOW_SIZE, scrollPositionChanged, selectTimeline } from '../reducers/timeline';
+import { createStore } from '../store';
+import { subscribeToTimeline } from '../subscriptions/timeline';
+
+const timelineId = 'timeline';
+const LONG_HISTORY_SIZE = MAX_WINDOW_SIZE + 150;
+
+async function setUpTimeline({ messageCount }) {
+    const messenger = await openTestLocalStore();
+    const { conversationId } = messenger;
+    const messages = await messenger.receiveTexts(messageCount);
+    await messenger.conversations.markRead(conversationId);
+    const store = createStore({
+        services: { getMessenger: () => messenger },
+        preloadedState: { session: { phase: 'unlocked' } },
+    });
+    subscribeToTimeline(messenger, store);
+    const getTimeline = () => selectTimeline(store.getState(), timelineId);
+
+    return {
+        messenger,
+        keys: messages.map(message => message.key),
+        dispatch: store.dispatch,
+        getTimeline,
+        getKeys: () => getTimeline().entries.map(entry => entry.key),
+        open: options => store.dispatch(openTimeline({ timelineId, conversationId, ...options })),
+        async loadUntilOldest() {
+            while (getTimeline().hasOlder) {
+                await store.dispatch(loadOlderMessages(timelineId));
+            }
+        },
+    };
+}
+
+test('a conversation with no unread message opens at its latest message', async () => {
+    const { open, getKeys, getTimeline, keys } = await setUpTimeline({ messageCount: 200 });
+
+    await open();
+
+    expect(getKeys().at(-1)).toBe(keys.at(-1));
+    expect(getTimeline()).toMatchObject({ hasOlder: true, hasNewer: false, isAtLatest: true });
+});
+
+test('a conversation with unread messages opens at the first of them', async () => {
+    const { open, getTimeline, messenger } = await setUpTimeline({ messageCount: 5 });
+    const [firstUnread] = await messenger.receiveTexts(200);
+
+    await open();
+
+    expect(getTimeline()).toMatchObject({
+        anchorKey: firstUnread.key,
+        firstUnreadKey: firstUnread.key,
+        hasNewer: true,
+    });
+});
+
+test('paging to the oldest message keeps the window bounded and contiguous', async () => {
+    const { open, loadUntilOldest, getKeys, keys } = await setUpTimeline({ messageCount: LONG_HISTORY_SIZE });
+    await open();
+
+    await loadUntilOldest();
+
+    expect(getKeys().length).toBeLessThanOrEqual(MAX_WINDOW_SIZE);
+    expect(getKeys()).toEqual(keys.slice(0, getKeys().length));
+});
+
+test('paging forward from a trimmed window reaches the latest message with no gap', async () => {
+    const { open, loadUntilOldest, dispatch, getTimeline, getKeys, keys } = await setUpTimeline({
+        messageCount: LONG_HISTORY_SIZE,
+    });
+    await open();
+    await loadUntilOldest();
+
+    while (getTimeline().hasNewer) {
+        await dispatch(loadNewerMessages(timelineId));
+    }
+
+    expect(getKeys().length).toBeLessThanOrEqual(MAX_WINDOW_SIZE);
+    expect(getKeys()).toEqual(keys.slice(-getKeys().length));
+});
+
+test('two concurrent requests for the same page add it once', async () => {
+    const { open, dispatch, getKeys, keys } = await setUpTimeline({ messageCount: 200 });
+    await open();
+
+    await Promise.all([dispatch(loadOlderMessages(timelineId)), dispatch(loadOlderMessages(timelineId))]);
+
+    expect(getKeys()).toEqual(keys.slice(-getKeys().length));
+});
+
+test('a message stored while the first page is being read appears', async () => {
+    const { open, messenger, getKeys } = await setUpTimeline({ messageCount: 3 });
+    const { loadFirstUnread } = messenger.history;
+    let lateMessage;
+    messenger.history.loadFirstUnread = async conversationId => {
+        const page = await loadFirstUnread(conversationId);
+        lateMessage = await messenger.receiveText('late');
+        return page;
+    };
+
+    await open();
+
+    expect(getKeys().at(-1)).toBe(lateMessage.key);
+});
+
+test('a new message is not appended to a window in the middle of history', async () => {
+    const { open, messenger, getKeys, keys } = await setUpTimeline({ messageCount: 200 });
+    await open({ messageKey: keys[0] });
+
+    const message = await messenger.receiveText('new');
+
+    expect(getKeys()).not.toContain(message.key);
+});
+
+test('a flood of new messages does not evict the ones being read', async () => {
+    const { open, messenger, dispatch, getKeys, keys } = await setUpTimeline({ messageCount: 20 });
+    await open();
+    dispatch(scrollPositionChanged({ timelineId, isAtLatest: false }));
+
+    await messenger.receiveTexts(MAX_WINDOW_SIZE);
+
+    expect(getKeys()).toHaveLength(MAX_WINDOW_SIZE);
+    expect(getKeys()[0]).toBe(keys[0]);
+});
+
+test('revealing a message outside the window moves the window to it', async () => {
+    const { open, dispatch, getTimeline, keys } = await setUpTimeline({ messageCount: 200 });
+    await open();
+
+    await dispatch(revealMessage(timelineId, keys[3]));
+
+    expect(getTimeline()).toMatchObject({ anchorKey: keys[3], highlightedKey: keys[3], hasNewer: true });
+});
+
+test('loading the latest messages replaces a window in the middle of history', async () => {
+    const { open, dispatch, getKeys, keys } = await setUpTimeline({ messageCount: 200 });
+    await open({ messageKey: keys[0] });
+
+    await dispatch(loadLatestMessages(timelineId));
+
+    expect(getKeys().at(-1)).toBe(keys.at(-1));
+});
+
+test('a failed read sets the failed status', async () => {
+    const { open, messenger, getTimeline } = await setUpTimeline({ messageCount: 1 });
+    messenger.history.loadFirstUnread = () => Promise.reject(new Error('Storage read failed'));
+
+    await open();
+
+    expect(getTimeline().status).toBe('failed');
+});
