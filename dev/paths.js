@@ -2,4 +2,3 @@ import path from 'node:path';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
-export const EXPO_CLI = path.join(PROJECT_DIRECTORY, 'node_modules/expo/bin/cli');

@@ -1,0 +1,2 @@
+export * from '../../../e2e/support';
+export { capture } from './capture';
