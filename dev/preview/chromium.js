@@ -14,5 +14,13 @@ function findChromium() {
 }
 
 export function getChromiumLaunchOptions() {
-    return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+    return {
+        executablePath: findChromium(),
+        args: [
+            '--disable-gpu',
+            '--disable-quic',
+            '--use-fake-device-for-media-stream',
+            '--autoplay-policy=no-user-gesture-required',
+        ],
+    };
 }

@@ -3,6 +3,7 @@ import { createKeyValueStorage } from '~/adapters/keyValueStorage';
 import { version } from '../../package.json';
 import { createBrowserCrypto } from './browserCrypto';
 import { createCommonStandIns } from './commonStandIns';
+import { createBrowserMediaStandIns } from './media/browser';
 import { createNetworkStandIn } from './network';
 
 function createBrowserClock() {
@@ -34,6 +35,7 @@ export function createBrowserAdapters({ deviceName, serverUrl, platform, initial
     const keyValueStorage = createKeyValueStorage();
     return {
         ...createCommonStandIns({ initialUrl }),
+        ...createBrowserMediaStandIns({ deviceName }),
         clock: createBrowserClock(),
         crypto: createBrowserCrypto(),
         secureStorage: createBrowserSecureStorage(deviceName),

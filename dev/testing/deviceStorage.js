@@ -1,12 +1,17 @@
+import { randomUUID } from 'node:crypto';
+import os from 'node:os';
+import path from 'node:path';
+
 const SECURE_NAME_PATTERN = /^[\w.-]+$/;
 
 /**
  * Everything that a device keeps across a restart.
  *
- * @returns {{secureValues: Map<string, string>, databases: Map<string, Map<string, string>>}}
+ * @returns {{secureValues: Map<string, string>, databases: Map<string, Map<string, string>>, fileDirectory: string}}
  */
 export function createDeviceStorage() {
-    return { secureValues: new Map(), databases: new Map() };
+    const fileDirectory = path.join(os.tmpdir(), 'tacet-devices', randomUUID());
+    return { secureValues: new Map(), databases: new Map(), fileDirectory };
 }
 
 /** Enforces expo-secure-store's rule for names. */

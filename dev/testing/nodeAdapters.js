@@ -6,6 +6,7 @@ import { WebSocket } from 'ws';
 import { createCryptoFunctions } from '~/adapters/cryptoFunctions';
 
 import { createCommonStandIns } from '../standIns/commonStandIns';
+import { createNodeMediaStandIns } from '../standIns/media/node';
 import { createNetworkStandIn } from '../standIns/network';
 import { createDeviceStorage, createMemoryKeyValueStorage, createMemorySecureStorage } from './deviceStorage';
 
@@ -43,6 +44,7 @@ function openSocket(url) {
 export function createNodeAdapters({ clock = createNodeClock(), storage = createDeviceStorage(), config } = {}) {
     return {
         ...createCommonStandIns(),
+        ...createNodeMediaStandIns({ directory: storage.fileDirectory }),
         storage,
         clock,
         crypto: createNodeCrypto(),

@@ -14,10 +14,11 @@ export async function createDevice({ context, previewUrl, serverUrl, name, platf
 
     /** Calls `adapters[adapterName][methodName](...values)` in the page. */
     function callAdapter(adapterName, methodName, ...values) {
-        return page.evaluate(
-            call => window.preview.adapters[call.adapterName][call.methodName](...call.values),
-            { adapterName, methodName, values },
-        );
+        return page.evaluate(call => window.preview.adapters[call.adapterName][call.methodName](...call.values), {
+            adapterName,
+            methodName,
+            values,
+        });
     }
 
     return {
