@@ -18,7 +18,7 @@ const DEVICE_PACKAGES = [
     'react-native-quick-*',
     'react-native-video',
 ];
-const UI_PACKAGES = ['react', 'react-*', '@react-*', '@reduxjs/*', '@tanstack/*', 'expo', 'expo-*', '@expo/*'];
+const UI_PACKAGES = ['react', 'react-*', '@react-*', '@reduxjs/*', '@tanstack/*', 'expo', '@expo/*'];
 
 const DEVICE_API_MESSAGE = 'Device APIs are imported only in src/adapters.';
 const HERMES_MESSAGE = 'Hermes does not implement this.';
@@ -127,7 +127,10 @@ module.exports = defineConfig([
                 'error',
                 {
                     patterns: [
-                        { group: [...DEVICE_PACKAGES, ...UI_PACKAGES], message: 'Services use no UI or device API.' },
+                        {
+                            group: [...DEVICE_PACKAGES, 'expo-image', 'expo-status-bar', ...UI_PACKAGES],
+                            message: 'Services use no UI or device API.',
+                        },
                     ],
                 },
             ],

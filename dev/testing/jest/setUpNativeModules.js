@@ -10,5 +10,5 @@ jest.mock('react-native-reanimated', () => ({
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
-// The icon font is embedded in the phone build, so it is loaded before the first render.
+// Otherwise each icon updates its state after the test has rendered it.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
