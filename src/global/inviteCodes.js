@@ -1,5 +1,4 @@
 const UUID_V4_SOURCE = '[0-9a-f]{8}-[0-9a-f]{4}-4[0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}';
-const ROOM_ID_PATTERN = new RegExp(UUID_V4_SOURCE, 'i');
 const USER_CODE_PATTERN = /^tacet:\/\/user\/([a-z0-9_]{3,20})\?fingerprint=([0-9a-f]{32})&server=([^&#\s]+)$/i;
 const ROOM_CODE_PATTERN = new RegExp(`^tacet://room/(${UUID_V4_SOURCE})\\?server=([^&#\\s]+)$`, 'i');
 
@@ -25,11 +24,6 @@ export function formatRoomInvite({ serverUrl, roomId }) {
 export function parseInviteCode(text) {
     const code = text.trim();
     return parseUserCode(code) ?? parseRoomCode(code);
-}
-
-/** Returns the first room ID in `text`, in lowercase, or null. */
-export function parseRoomId(text) {
-    return text.match(ROOM_ID_PATTERN)?.[0].toLowerCase() ?? null;
 }
 
 function parseUserCode(code) {

@@ -1,0 +1,60 @@
+const CONVERSATION_INDEX_NAME = 'outboxConversationIds';
+const EMPTY_RANGE = { headIndex: 0, tailIndex: 0 };
+
+const getRangeName = conversationId => `outboxRange:${conversationId}`;
+const getEntryName = (conversationId, index) => `outboxEntry:${conversationId}:${index}`;
+const getPayloadName = messageKey => `outboxPayload:${messageKey}`;
+
+/**
+ * The stored form of the outbox: one FIFO of `{messageKey, enqueuedAt}` per conversation, with one record per entry,
+ * so that no operation depends on the queue's length. A payload has its own record, which outlives its entry while
+ * the message is failed.
+ */
+export function createOutboxQueue({ records }) {
+    async function updateConversationIndex(transaction, update) {
+        transaction.set(CONVERSATION_INDEX_NAME, update((await transaction.get(CONVERSATION_INDEX_NAME)) ?? []));
+    }
+
+    return {
+        /** Resolves to the IDs of the conversations whose queue is not empty. */
+        listConversationIds: async () => (await records.get(CONVERSATION_INDEX_NAME)) ?? [],
+
+        /** Resolves to the oldest entry with its `payload` (null once the message is deleted), or to null. */
+        async peek(conversationId) {
+            const range = await records.get(getRangeName(conversationId));
+            if (range === null) {
+                return null;
+            }
+            const entry = await records.get(getEntryName(conversationId, range.headIndex));
+            return { ...entry, payload: await records.get(getPayloadName(entry.messageKey)) };
+        },
+
+        /** Appends `entry`, and resolves to true when the queue was empty. */
+        async push(transaction, conversationId, entry) {
+            const range = await transaction.get(getRangeName(conversationId));
+            const { headIndex, tailIndex } = range ?? EMPTY_RANGE;
+            transaction.set(getEntryName(conversationId, tailIndex), entry);
+            transaction.set(getRangeName(conversationId), { headIndex, tailIndex: tailIndex + 1 });
+            if (range === null) {
+                await updateConversationIndex(transaction, conversationIds => [...conversationIds, conversationId]);
+            }
+            return range === null;
+        },
+
+        /** Removes the oldest entry. */
+        async shift(transaction, conversationId) {
+            const { headIndex, tailIndex } = await transaction.get(getRangeName(conversationId));
+            transaction.remove(getEntryName(conversationId, headIndex));
+            if (headIndex + 1 < tailIndex) {
+                transaction.set(getRangeName(conversationId), { headIndex: headIndex + 1, tailIndex });
+                return;
+            }
+            transaction.remove(getRangeName(conversationId));
+            await updateConversationIndex(transaction, ids => ids.filter(id => id !== conversationId));
+        },
+
+        getPayload: (transaction, messageKey) => transaction.get(getPayloadName(messageKey)),
+        setPayload: (transaction, messageKey, payload) => transaction.set(getPayloadName(messageKey), payload),
+        removePayload: (transaction, messageKey) => transaction.remove(getPayloadName(messageKey)),
+    };
+}

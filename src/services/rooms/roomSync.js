@@ -1,0 +1,91 @@
+import pLimit from 'p-limit';
+
+import { AppError, hasErrorCode } from '~/global/errors';
+
+import { isRoomId } from '../messaging/conversationIds';
+import { createBackgroundTask } from '../scheduling/backgroundTask';
+
+const SYNC_HINT_TYPES = ['room_changed', 'join_request', 'join_decision'];
+
+/** Resolves to the result of `request`, or to null when the room does not exist for this account. */
+async function ignoreMissingRoom(request) {
+    try {
+        return await request;
+    } catch (error) {
+        if (hasErrorCode(error, 'room_not_found')) {
+            return null;
+        }
+        throw error;
+    }
+}
+
+/**
+ * Keeps the stored rooms current. The server does not queue its hints, so a sync also follows every connection.
+ * Emits 'joinRequestsChanged' after each sync.
+ */
+export function createRoomSync({ adapters: { clock }, api, events, connection, directory, roomStore, onError }) {
+    // Each fetch is stored before the next begins, so an older state never overwrites a newer one.
+    const runSerially = pLimit(1);
+    const syncTask = createBackgroundTask({ clock, onError, run: () => runSerially(syncRooms) });
+
+    async function closeRoom(roomId) {
+        if ((await roomStore.get(roomId))?.isOpen) {
+            const preview = await ignoreMissingRoom(api.getRoomPreview(roomId));
+            await roomStore.close(roomId, preview?.was_removed ? 'removed' : 'left');
+        }
+    }
+
+    async function storeSnapshot(roomId, snapshot) {
+        if (snapshot.id !== roomId || !isRoomId(roomId)) {
+            throw new AppError('unexpected_response');
+        }
+        await directory.pinProfiles(snapshot.members);
+        await roomStore.storeSnapshot(snapshot);
+    }
+
+    async function fetchRoom(roomId) {
+        const snapshot = await ignoreMissingRoom(api.getRoom(roomId));
+        await (snapshot === null ? closeRoom(roomId) : storeSnapshot(roomId, snapshot));
+    }
+
+    async function syncRoom(summary) {
+        const room = await roomStore.get(summary.id);
+        if (!room?.isOpen || room.version !== summary.version) {
+            await fetchRoom(summary.id);
+            return;
+        }
+        await roomStore.storeSummary(summary);
+        await directory.prepareSharedKeys(room.members.map(member => member.accountId));
+    }
+
+    async function syncRooms() {
+        const summaries = (await api.listRooms()).filter(summary => isRoomId(summary.id));
+        for (const roomId of await roomStore.listOpenRoomIds()) {
+            if (!summaries.some(summary => summary.id === roomId)) {
+                await closeRoom(roomId);
+            }
+        }
+        for (const summary of summaries) {
+            await syncRoom(summary);
+        }
+        events.emit('joinRequestsChanged');
+    }
+
+    SYNC_HINT_TYPES.forEach(type => connection.addFrameListener(type, syncTask.trigger));
+    events.on('connectionChanged', state => state === 'online' && syncTask.trigger());
+
+    return {
+        scheduleSync: syncTask.trigger,
+        waitUntilIdle: syncTask.waitUntilIdle,
+        stop: syncTask.stop,
+        refreshRoom: roomId => runSerially(() => fetchRoom(roomId)),
+
+        createRoom: body => runSerially(async () => storeSnapshot(body.id, await api.createRoom(body))),
+
+        leaveRoom: (roomId, accountId) =>
+            runSerially(async () => {
+                await ignoreMissingRoom(api.removeRoomMember(roomId, accountId));
+                await roomStore.close(roomId, 'left');
+            }),
+    };
+}
