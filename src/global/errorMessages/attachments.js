@@ -1,1 +1,17 @@
-export default {};
+export default {
+    attachment_too_large: 'File too large (max 100 MB)',
+    attachment_quota_exceeded: 'Too many of your files are still waiting to be downloaded. Try again later.',
+    attachment_not_found: 'The server no longer has this file. Retry to upload it again.',
+    attachment_expired: 'This file has expired. Ask the sender to send it again.',
+    attachment_corrupt: 'This file is damaged and can’t be opened.',
+    attachment_missing: 'This file is no longer on this phone.',
+    attachment_unreadable: 'This file couldn’t be read. Try picking it again.',
+    attachment_import_interrupted: 'Tacet closed before this file was ready. Pick it again.',
+    attachment_not_downloaded: 'Download this file first.',
+    too_many_attachments: 'You can send up to 30 files at once.',
+    video_unsupported: 'Tacet can’t remove the location from this video’s format, so it wasn’t attached.',
+    storage_full: 'The server has no room for files right now. Try again later.',
+    device_storage_full: 'Your phone is out of storage. Free up some space and try again.',
+    transfer_cancelled: 'You stopped this upload.',
+    transfer_failed: 'The file couldn’t be transferred. Try again.',
+};

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { TIMER_OPTIONS_SECONDS } from '~/global/timers';
 
+import { attachmentPayload } from './attachment';
 import { deletionPayload } from './deletion';
 import { editPayload } from './edit';
 import { reactionPayload } from './reaction';
@@ -25,10 +26,9 @@ const MAX_HEADER_STRING_LENGTH = 64;
  * - `getTargetKey(payload)` and `amendMessage(message, { payload, senderUsername })`, if it changes another message
  */
 const PAYLOAD_TYPES = new Map(
-    [textPayload, reactionPayload, editPayload, deletionPayload, timerPayload, roomKeyPayload].map(payloadType => [
-        payloadType.type,
-        payloadType,
-    ]),
+    [textPayload, attachmentPayload, reactionPayload, editPayload, deletionPayload, timerPayload, roomKeyPayload].map(
+        payloadType => [payloadType.type, payloadType],
+    ),
 );
 
 const headerStringSchema = v.pipe(v.string(), v.maxLength(MAX_HEADER_STRING_LENGTH));
