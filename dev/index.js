@@ -2,6 +2,8 @@
 // Query parameters: device (a separate device per name), server, platform, link (the launch URL), controls=hidden.
 import { registerRootComponent } from 'expo';
 
+import { registerPushTasks } from '~/services/notifications/pushReceiver';
+
 import App from '../App';
 import { showControls } from './preview/controls';
 import { loadFonts } from './preview/fonts';
@@ -26,4 +28,5 @@ if (parameters.get('controls') !== 'hidden') {
     showControls({ adapters, scanner, deviceName });
 }
 
+registerPushTasks(adapters);
 loadFonts().then(() => registerRootComponent(() => <App adapters={adapters} />));

@@ -2,6 +2,7 @@ import { createAppStateStandIn } from './appState';
 import { createBiometricsStandIn } from './biometrics';
 import { createCameraPermissionStandIn } from './cameraPermission';
 import { createLinkingStandIn } from './linking';
+import { createBackgroundTaskStandIn, createNotificationsStandIn } from './notifications';
 
 function createClipboardStandIn() {
     let clipboardText = '';
@@ -17,11 +18,13 @@ function createClipboardStandIn() {
 export function createCommonStandIns({ initialUrl } = {}) {
     return {
         appState: createAppStateStandIn(),
+        backgroundTask: createBackgroundTaskStandIn(),
         biometrics: createBiometricsStandIn(),
         cameraPermission: createCameraPermissionStandIn(),
         clipboard: createClipboardStandIn(),
         haptics: { play() {} },
         linking: createLinkingStandIn({ initialUrl }),
+        notifications: createNotificationsStandIn(),
         screenPrivacy: { async enable() {} },
     };
 }

@@ -1,4 +1,5 @@
 import { createAppState } from './appState';
+import { createBackgroundTask } from './backgroundTask';
 import { createBiometrics } from './biometrics';
 import { createCameraPermission } from './cameraPermission';
 import { createClipboard } from './clipboard';
@@ -10,6 +11,7 @@ import { createKeyValueStorage } from './keyValueStorage';
 import { createLinking } from './linking';
 import { createMediaAdapters } from './media';
 import { createNetwork } from './network';
+import { createNotifications } from './notifications';
 import QrScanner from './QrScanner';
 import { createScreenPrivacy } from './screenPrivacy';
 import { createSecureStorage } from './secureStorage';
@@ -17,6 +19,7 @@ import { createSecureStorage } from './secureStorage';
 export function createNativeAdapters() {
     return {
         appState: createAppState(),
+        backgroundTask: createBackgroundTask(),
         biometrics: createBiometrics(),
         cameraPermission: createCameraPermission(),
         clipboard: createClipboard(),
@@ -27,6 +30,7 @@ export function createNativeAdapters() {
         keyValueStorage: createKeyValueStorage(),
         linking: createLinking(),
         network: createNetwork(),
+        notifications: createNotifications(),
         screenPrivacy: createScreenPrivacy(),
         secureStorage: createSecureStorage(),
         QrScanner,
