@@ -10,6 +10,7 @@ use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
 
 use crate::database::{self, SWEEP_LOCK_ID};
+use crate::delivery;
 use crate::error::ApiResult;
 use crate::state::AppState;
 
@@ -45,7 +46,7 @@ async fn handle_tick(_: Tick, pool: Data<PgPool>, state: Data<web::Data<AppState
 }
 
 /// Runs every sweep once, unless another node is running them.
-pub async fn run_sweeps(pool: &PgPool, _state: &AppState) -> ApiResult<()> {
+pub async fn run_sweeps(pool: &PgPool, state: &AppState) -> ApiResult<()> {
     let mut lock_transaction = pool.begin().await?;
     let is_locked = sqlx::query_scalar!(
         r#"SELECT pg_try_advisory_xact_lock($1) AS "is_locked!""#,
@@ -56,6 +57,8 @@ pub async fn run_sweeps(pool: &PgPool, _state: &AppState) -> ApiResult<()> {
     if !is_locked {
         return Ok(());
     }
+
+    delivery::delete_expired(pool, state.clock.now()).await?;
 
     Ok(lock_transaction.commit().await?)
 }

@@ -8,6 +8,7 @@ use actix_web::{App, HttpResponse, HttpServer, get};
 use prometheus_client::encoding::{EncodeLabelSet, text};
 use prometheus_client::metrics::counter::Counter;
 use prometheus_client::metrics::family::Family;
+use prometheus_client::metrics::gauge::Gauge;
 use prometheus_client::metrics::histogram::{Histogram, exponential_buckets};
 use prometheus_client::registry::Registry;
 
@@ -25,6 +26,8 @@ pub struct Metrics {
     registry: Registry,
     pub request_duration_seconds: Family<RequestLabels, Histogram>,
     pub sweep_failures: Counter,
+    pub open_sockets: Gauge,
+    pub stored_sends: Counter,
 }
 
 impl Default for Metrics {
@@ -41,6 +44,18 @@ impl Default for Metrics {
                 &mut registry,
                 "sweep_failures",
                 "Background sweeps that failed",
+                Counter::default(),
+            ),
+            open_sockets: register_metric(
+                &mut registry,
+                "open_sockets",
+                "Authenticated sockets",
+                Gauge::default(),
+            ),
+            stored_sends: register_metric(
+                &mut registry,
+                "stored_sends",
+                "Sends answered with sent",
                 Counter::default(),
             ),
             registry,

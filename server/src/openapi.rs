@@ -7,6 +7,7 @@ use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
 use utoipa::openapi::{Content, Ref, ResponseBuilder};
 use utoipa_actix_web::AppExt;
 
+use crate::delivery::{ClientFrame, ServerFrame};
 use crate::error::ApiError;
 use crate::routes;
 
@@ -15,7 +16,7 @@ use crate::routes;
 #[openapi(
     info(title = "Tacet API"),
     security(("session_token" = [])),
-    components(schemas(ApiError))
+    components(schemas(ApiError, ClientFrame, ServerFrame))
 )]
 struct BaseDocument;
 

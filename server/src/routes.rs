@@ -2,8 +2,9 @@
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::health;
+use crate::{delivery, health};
 
 pub fn configure(config: &mut ServiceConfig) {
     config.service(health::get_health);
+    config.service(delivery::open_socket);
 }

@@ -8,19 +8,26 @@ use actix_web::middleware::from_fn;
 use actix_web::web::Data;
 use actix_web::{App, HttpServer};
 use anyhow::Context;
+use socket2::SockRef;
 use tokio_util::sync::CancellationToken;
 use utoipa_actix_web::AppExt;
 
 use crate::clock::Clock;
 use crate::config::Config;
+use crate::delivery::Delivery;
 use crate::http::{extractor_errors, middleware};
 use crate::state::AppState;
 use crate::{database, jobs, metrics, routes, tls};
 
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
+/// Fits the reconnections after a restart. The OS caps it, on Linux at `net.core.somaxconn`.
+const LISTEN_BACKLOG: i32 = 4096;
+/// Sockets are long-lived, so the limit that matters is the process's open file limit.
+const MAX_CONNECTIONS_PER_WORKER: usize = 1_000_000;
 
 pub struct Application {
     state: Data<AppState>,
+    delivery: Data<Delivery>,
     address: SocketAddr,
     metrics_address: Option<SocketAddr>,
     api_server: Server,
@@ -41,17 +48,21 @@ impl Application {
             .context("cannot create TACET_ATTACHMENT_DIRECTORY")?;
 
         let state = Data::new(AppState::new(config, clock));
+        let delivery = Delivery::start(state.clone())
+            .await
+            .context("cannot listen for notices from other nodes")?;
         Ok(Self {
             address: listener.local_addr()?,
             metrics_address: metrics_listener
                 .as_ref()
                 .map(TcpListener::local_addr)
                 .transpose()?,
-            api_server: create_api_server(listener, state.clone())?,
+            api_server: create_api_server(listener, state.clone(), delivery.clone())?,
             metrics_server: metrics_listener
                 .map(|listener| metrics::create_server(listener, state.clone()))
                 .transpose()?,
             state,
+            delivery,
         })
     }
 
@@ -80,8 +91,18 @@ impl Application {
                 None => Ok(()),
             }
         };
+        // Actix would hold open sockets until its shutdown timeout and then drop them with no close
+        // frame, so delivery stops first.
+        let delivery_stopped = CancellationToken::new();
+        let stop_delivery = async {
+            shutdown.cancelled().await;
+            self.delivery.stop().await;
+            delivery_stopped.cancel();
+            Ok(())
+        };
         tokio::try_join!(
-            serve_until(self.api_server, &shutdown),
+            stop_delivery,
+            serve_until(self.api_server, &delivery_stopped),
             run_metrics_server,
             jobs::run_until(self.state, shutdown.clone()),
         )?;
@@ -94,7 +115,21 @@ fn bind_listener(address: SocketAddr, variable_name: &str) -> anyhow::Result<Tcp
         .with_context(|| format!("cannot listen on {address}; free it or change {variable_name}"))
 }
 
-fn create_api_server(listener: TcpListener, state: Data<AppState>) -> anyhow::Result<Server> {
+fn configure_listener(listener: &TcpListener) -> std::io::Result<()> {
+    let socket = SockRef::from(listener);
+    // Accepted connections inherit this. It is the only thing that frees the buffers of a client
+    // that has stopped reading.
+    #[cfg(target_os = "linux")]
+    socket.set_tcp_user_timeout(Some(std::time::Duration::from_secs(60)))?;
+    socket.listen(LISTEN_BACKLOG)
+}
+
+fn create_api_server(
+    listener: TcpListener,
+    state: Data<AppState>,
+    delivery: Data<Delivery>,
+) -> anyhow::Result<Server> {
+    configure_listener(&listener)?;
     let tls_config = state
         .config
         .tls
@@ -107,6 +142,7 @@ fn create_api_server(listener: TcpListener, state: Data<AppState>) -> anyhow::Re
         let pool = database::create_pool(&config.database, config.connections_per_worker);
         App::new()
             .app_data(state.clone())
+            .app_data(delivery.clone())
             .app_data(Data::new(pool))
             .configure(extractor_errors::configure)
             .into_utoipa_app()
@@ -118,6 +154,7 @@ fn create_api_server(listener: TcpListener, state: Data<AppState>) -> anyhow::Re
             .wrap(from_fn(middleware::record_request))
     })
     .workers(worker_count)
+    .max_connections(MAX_CONNECTIONS_PER_WORKER)
     .disable_signals()
     .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS);
     let server = match tls_config {

@@ -1,33 +1,150 @@
-use sqlx::{PgConnection, PgPool};
+//! The socket and everything behind it: queueing, acknowledgements, receipts and presence.
+//!
+//! Each socket has a task (`connection`) and a `mailbox`. The task hands its frames to batch
+//! workers (`batch`), which run the frames of many sockets as one statement and put the results in
+//! the mailboxes. Every commit wakes the other nodes with `notices`. PostgreSQL is the only queue:
+//! delivery from memory is a shortcut, and `backlog_reader` finds whatever it skips.
+
+mod ack_writer;
+mod authenticator;
+mod backlog_reader;
+mod batch;
+mod cleanup;
+mod connection;
+mod frames;
+mod key_set_reporter;
+mod listener;
+mod mailbox;
+mod maintenance;
+mod notices;
+mod pools;
+mod presence;
+mod queue_limit;
+mod registry;
+mod send;
+mod send_writer;
+mod socket;
+mod window;
+
+use std::sync::Arc;
+
+use actix_web::web::Data;
+use sqlx::PgPool;
+use tokio_util::sync::CancellationToken;
+use tokio_util::task::TaskTracker;
 use uuid::Uuid;
 
-pub enum Hint {
-    JoinRequest {
-        room_id: Uuid,
-    },
-    JoinDecision {
-        room_id: Uuid,
-        request_id: Uuid,
-        is_approved: bool,
-    },
-    RoomChanged {
-        room_id: Uuid,
-    },
-    AccountChanged,
+pub use cleanup::{delete_expired, purge_account, purge_device_keys};
+pub use frames::{ClientFrame, ServerFrame};
+pub use notices::{Hint, publish_hint, publish_sessions_changed};
+pub use pools::BATCH_SETTINGS;
+pub use presence::PRESENCE_DURATION;
+pub use send::derive_direct_conversation_id;
+pub use socket::open_socket;
+
+use crate::state::AppState;
+use ack_writer::{AckJob, AckWriter};
+use authenticator::{AuthenticationJob, Authenticator, SessionChecker};
+use backlog_reader::BacklogReader;
+use batch::{BatchQueue, BatchWorkers};
+use frames::CloseReason;
+use key_set_reporter::KeySetReporter;
+use mailbox::Mailbox;
+use presence::{PresenceJob, PresenceWriter};
+use queue_limit::QueueCounter;
+use registry::Registry;
+use send_writer::{SendJob, SendWriter};
+
+/// Workers for each of direct sends, room sends, acks and backlog reads. While one commits, the
+/// other prepares its batch.
+const SHARD_COUNT: usize = 2;
+/// The four sharded handlers, and five with one worker each.
+const WORKER_COUNT: usize = 4 * SHARD_COUNT + 5;
+
+/// One node's delivery state. The `/socket` handler receives it as `Data<Delivery>`.
+pub struct Delivery {
+    state: Data<AppState>,
+    registry: Arc<Registry>,
+    authentications: BatchQueue<AuthenticationJob>,
+    session_checks: BatchQueue<Arc<Mailbox>>,
+    direct_sends: BatchQueue<SendJob>,
+    /// Apart from `direct_sends`, so that a large room delays no direct message.
+    room_sends: BatchQueue<SendJob>,
+    acks: BatchQueue<AckJob>,
+    backlog_reads: BatchQueue<Arc<Mailbox>>,
+    presence_updates: BatchQueue<PresenceJob>,
+    workers: BatchWorkers,
+    socket_tasks: TaskTracker,
+    shutdown: CancellationToken,
 }
 
-pub async fn publish_hint(_: &mut PgConnection, _: &[Uuid], _: Hint) -> sqlx::Result<()> {
-    Ok(())
-}
+impl Delivery {
+    /// Starts the workers on the current runtime. When it returns, this node hears every notice.
+    pub async fn start(state: Data<AppState>) -> sqlx::Result<Data<Self>> {
+        let background_pool = pools::create_background_pool(&state.config.database);
+        let listener = listener::connect_listener(&background_pool).await?;
+        let delivery = Data::new(Self::start_workers(state));
+        delivery.spawn_until_shutdown(listener::run_listener(
+            delivery.clone(),
+            background_pool.clone(),
+            listener,
+        ));
+        delivery.start_maintenance(background_pool);
+        Ok(delivery)
+    }
 
-pub async fn publish_sessions_changed(_: &mut PgConnection, _: Uuid) -> sqlx::Result<()> {
-    Ok(())
-}
+    /// Closes every socket with `Restarting`, then commits the sends and acks already received.
+    pub async fn stop(&self) {
+        self.shutdown.cancel();
+        for mailbox in self.registry.list_mailboxes() {
+            mailbox.close_socket(CloseReason::Restarting);
+        }
+        self.socket_tasks.close();
+        self.socket_tasks.wait().await;
+        self.workers.stop_workers().await;
+    }
 
-pub async fn purge_device_keys(_: &PgPool, _: &[Uuid]) -> sqlx::Result<()> {
-    Ok(())
-}
+    fn start_workers(state: Data<AppState>) -> Self {
+        let workers = BatchWorkers::new(pools::create_batch_pool(
+            &state.config.database,
+            WORKER_COUNT,
+        ));
+        let registry = Arc::new(Registry::new(Uuid::new_v4()));
+        let send_writer = SendWriter {
+            state: state.clone(),
+            registry: registry.clone(),
+            key_set_reports: Arc::new(workers.start_workers(1, KeySetReporter)),
+            queue_samples: Arc::new(workers.start_workers(1, QueueCounter)),
+        };
+        let ack_writer = AckWriter {
+            state: state.clone(),
+            registry: registry.clone(),
+        };
+        let presence_writer = PresenceWriter {
+            state: state.clone(),
+        };
+        Self {
+            authentications: workers.start_workers(1, Authenticator),
+            session_checks: workers.start_workers(1, SessionChecker),
+            direct_sends: workers.start_workers(SHARD_COUNT, send_writer.clone()),
+            room_sends: workers.start_workers(SHARD_COUNT, send_writer),
+            acks: workers.start_workers(SHARD_COUNT, ack_writer),
+            backlog_reads: workers.start_workers(SHARD_COUNT, BacklogReader),
+            presence_updates: workers.start_workers(1, presence_writer),
+            state,
+            registry,
+            workers,
+            socket_tasks: TaskTracker::new(),
+            shutdown: CancellationToken::new(),
+        }
+    }
 
-pub async fn purge_account(_: &PgPool, _: Uuid, _: &[Uuid]) -> sqlx::Result<()> {
-    Ok(())
+    fn start_maintenance(&self, pool: PgPool) {
+        self.spawn_until_shutdown(maintenance::run_vacuum(pool.clone()));
+        self.spawn_until_shutdown(maintenance::run_sweeps(pool, self.state.clock.clone()));
+    }
+
+    fn spawn_until_shutdown(&self, task: impl Future<Output = ()> + Send + 'static) {
+        tokio::spawn(self.shutdown.clone().run_until_cancelled_owned(task));
+    }
 }

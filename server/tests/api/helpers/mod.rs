@@ -2,12 +2,14 @@ mod app;
 mod client;
 mod clock;
 mod database;
+mod socket;
 
 use std::time::Duration;
 
 pub use app::{TestApp, TestNode};
 pub use client::{ApiClient, ApiResponse, PASSWORD, TestUser, generate_registration};
 pub use database::TestDatabase;
+pub use socket::{TestSocket, build_direct_send, build_room_send};
 
 pub const WAIT_TIMEOUT: Duration = Duration::from_secs(20);
 const POLL_INTERVAL: Duration = Duration::from_millis(10);

@@ -1,0 +1,198 @@
+//! An authenticated socket: passes its frames to the batch workers, and writes out its mailbox.
+
+use std::ops::ControlFlow::{self, Break, Continue};
+use std::sync::Arc;
+use std::time::Duration;
+
+use actix_ws::{AggregatedMessage, AggregatedMessageStream, Closed, ProtocolError, Session};
+use tokio::sync::{OwnedSemaphorePermit, Semaphore};
+use tokio::time::{Instant, MissedTickBehavior, interval_at, timeout};
+
+use super::Delivery;
+use super::ack_writer::AckJob;
+use super::frames::{
+    ClientFrame, CloseReason, SendErrorCode, SendFrame, SendRefusedFrame, ServerFrame,
+    describe_invalid_frame,
+};
+use super::mailbox::{Mailbox, MailboxOutput};
+use super::presence::PresenceJob;
+use super::send::{PendingSend, validate_send};
+use super::send_writer::SendJob;
+
+/// A socket that is silent for one whole interval is pinged, and closed after a second one.
+const IDLE_CHECK_INTERVAL: Duration = Duration::from_secs(45);
+const WRITE_TIMEOUT: Duration = Duration::from_secs(30);
+
+/// The socket is not read while its unanswered frames add up to the budget. Each counts as at least
+/// the minimum, which also bounds their number.
+const INBOUND_BUDGET_BYTES: usize = 256 * 1024;
+const MIN_FRAME_COST_BYTES: usize = 8 * 1024;
+
+/// `Break` ends the connection, with the close code to send, if any.
+type Step = ControlFlow<Option<CloseReason>>;
+
+pub struct Connection<'a> {
+    delivery: &'a Delivery,
+    mailbox: Arc<Mailbox>,
+    session: Session,
+    inbound_budget: Arc<Semaphore>,
+    idle_check_count: u8,
+}
+
+impl<'a> Connection<'a> {
+    pub fn new(delivery: &'a Delivery, mailbox: Arc<Mailbox>, session: Session) -> Self {
+        Self {
+            delivery,
+            mailbox,
+            session,
+            inbound_budget: Arc::new(Semaphore::new(INBOUND_BUDGET_BYTES)),
+            idle_check_count: 0,
+        }
+    }
+
+    pub async fn run(&mut self, mut stream: AggregatedMessageStream) -> Option<CloseReason> {
+        let mut idle_checks =
+            interval_at(Instant::now() + IDLE_CHECK_INTERVAL, IDLE_CHECK_INTERVAL);
+        idle_checks.set_missed_tick_behavior(MissedTickBehavior::Delay);
+        loop {
+            // Output goes first: a client that reads nothing cannot make its replies pile up.
+            let step = tokio::select! {
+                biased;
+                output = self.mailbox.wait_for_output() => self.write_output(output).await,
+                message = stream.recv() => self.handle_message(message).await,
+                _ = idle_checks.tick() => self.check_idle_time().await,
+            };
+            if let Break(close_reason) = step {
+                return close_reason;
+            }
+        }
+    }
+
+    async fn write_output(&mut self, output: MailboxOutput) -> Step {
+        if output.should_read_backlog {
+            let key_id = self.mailbox.identity.key_id;
+            self.delivery
+                .backlog_reads
+                .submit_job(key_id, self.mailbox.clone());
+        }
+        for frame in output.frames {
+            finish_write(self.session.text(frame)).await?;
+        }
+        match output.close_reason {
+            Some(close_reason) => Break(Some(close_reason)),
+            None => Continue(()),
+        }
+    }
+
+    async fn check_idle_time(&mut self) -> Step {
+        self.idle_check_count += 1;
+        match self.idle_check_count {
+            1 => Continue(()),
+            2 => finish_write(self.session.ping(b"")).await,
+            _ => Break(None),
+        }
+    }
+
+    async fn handle_message(
+        &mut self,
+        message: Option<Result<AggregatedMessage, ProtocolError>>,
+    ) -> Step {
+        self.idle_check_count = 0;
+        match message {
+            Some(Ok(AggregatedMessage::Text(text))) => self.handle_frame(&text).await,
+            Some(Ok(AggregatedMessage::Ping(bytes))) => {
+                finish_write(self.session.pong(&bytes)).await
+            }
+            Some(Ok(AggregatedMessage::Pong(_))) => Continue(()),
+            Some(Ok(AggregatedMessage::Close(_))) | None => Break(None),
+            Some(Ok(AggregatedMessage::Binary(_)) | Err(_)) => {
+                Break(Some(CloseReason::ProtocolViolation))
+            }
+        }
+    }
+
+    async fn handle_frame(&self, text: &str) -> Step {
+        let key_id = self.mailbox.identity.key_id;
+        match serde_json::from_str(text) {
+            Ok(ClientFrame::Send(frame)) => {
+                let inbound_permit = self.acquire_inbound_permit(text.len()).await;
+                self.submit_send(frame, inbound_permit);
+            }
+            Ok(ClientFrame::Ack(frame)) => {
+                if let Some(acknowledgement) = self.mailbox.begin_acknowledgement(frame) {
+                    let job = AckJob {
+                        mailbox: self.mailbox.clone(),
+                        acknowledgement,
+                    };
+                    self.delivery.acks.submit_job(key_id, job);
+                }
+            }
+            Ok(ClientFrame::Presence { is_active: true }) => {
+                let job = PresenceJob {
+                    mailbox: self.mailbox.clone(),
+                    _inbound_permit: self.acquire_inbound_permit(text.len()).await,
+                };
+                self.delivery.presence_updates.submit_job(key_id, job);
+            }
+            Ok(ClientFrame::Presence { is_active: false }) => {
+                self.mailbox.push_frame(&ServerFrame::PresenceAck)
+            }
+            Ok(ClientFrame::Authenticate { .. }) => {
+                return Break(Some(CloseReason::ProtocolViolation));
+            }
+            Err(_) => self.mailbox.push_frame(&describe_invalid_frame(text)),
+        }
+        Continue(())
+    }
+
+    fn submit_send(&self, frame: SendFrame, inbound_permit: OwnedSemaphorePermit) {
+        let identity = &self.mailbox.identity;
+        if let Err(error) = self
+            .delivery
+            .state
+            .rate_limits
+            .send
+            .check(&identity.account_id)
+        {
+            return self
+                .mailbox
+                .push_frame(&ServerFrame::SendRefused(SendRefusedFrame {
+                    retry_after_seconds: error.retry_after_seconds,
+                    ..SendRefusedFrame::new(frame.message_id, SendErrorCode::RateLimited)
+                }));
+        }
+        let pending_send = Arc::new(PendingSend {
+            sender: self.mailbox.clone(),
+            message_id: frame.message_id,
+            _inbound_permit: inbound_permit,
+        });
+        let Some(input) = validate_send(identity, frame) else {
+            return pending_send.refuse_send(SendErrorCode::InvalidRequest);
+        };
+        let writers = match input.peer_account_id {
+            Some(_) => &self.delivery.direct_sends,
+            None => &self.delivery.room_sends,
+        };
+        writers.submit_job(
+            input.conversation_id,
+            SendJob {
+                pending_send,
+                input,
+            },
+        );
+    }
+
+    async fn acquire_inbound_permit(&self, frame_bytes: usize) -> OwnedSemaphorePermit {
+        let cost = frame_bytes.clamp(MIN_FRAME_COST_BYTES, INBOUND_BUDGET_BYTES);
+        let permit = self.inbound_budget.clone().acquire_many_owned(cost as u32);
+        permit.await.expect("inbound_budget is never closed")
+    }
+}
+
+/// Ends the connection if the client is gone or has stopped reading.
+async fn finish_write(write: impl Future<Output = Result<(), Closed>>) -> Step {
+    match timeout(WRITE_TIMEOUT, write).await {
+        Ok(Ok(())) => Continue(()),
+        Ok(Err(Closed)) | Err(_) => Break(None),
+    }
+}
