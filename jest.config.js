@@ -48,7 +48,7 @@ module.exports = {
             ...commonOptions,
             displayName: 'services',
             testEnvironment: 'node',
-            testMatch: ['<rootDir>/{src/services,src/global,src/store,dev,bench,plugins}/**/*.test.js'],
+            testMatch: ['<rootDir>/{src/services,src/global,src/store,dev,bench}/**/*.test.js'],
             testPathIgnorePatterns: [INTEGRATION_TEST_PATTERN],
         },
         {
@@ -57,6 +57,12 @@ module.exports = {
             testEnvironment: 'node',
             testRegex: INTEGRATION_TEST_PATTERN,
             globalSetup: '<rootDir>/dev/testing/jest/buildServer.js',
+        },
+        {
+            ...commonOptions,
+            displayName: 'prebuild',
+            testEnvironment: 'node',
+            testMatch: ['<rootDir>/plugins/**/*.test.js'],
         },
         createPhoneProject('ios'),
         createPhoneProject('android'),

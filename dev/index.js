@@ -7,6 +7,7 @@ import { registerPushTasks } from '~/services/notifications/pushReceiver';
 import App from '../App';
 import { showControls } from './preview/controls';
 import { loadFonts } from './preview/fonts';
+import { importTestLogin } from './preview/importTestLogin';
 import { createBrowserAdapters } from './standIns/browserAdapters';
 import { createQrScannerStandIn } from './standIns/qrScanner';
 
@@ -28,5 +29,14 @@ if (parameters.get('controls') !== 'hidden') {
     showControls({ adapters, scanner, deviceName });
 }
 
-registerPushTasks(adapters);
-loadFonts().then(() => registerRootComponent(() => <App adapters={adapters} />));
+async function startPreview() {
+    // Only `npm run dev` creates the test logins; the static preview starts every device empty.
+    if (__DEV__) {
+        await importTestLogin({ adapters, deviceName });
+    }
+    registerPushTasks(adapters);
+    await loadFonts();
+    registerRootComponent(() => <App adapters={adapters} />);
+}
+
+startPreview();

@@ -72,6 +72,11 @@ export async function sendMessage(device, text) {
     await expect(getField(device, 'Message')).toHaveValue('');
 }
 
+/** Points the open scanner of `device` at the screen of `otherDevice` until it decodes the QR code there. */
+export async function scanScreen(device, otherDevice) {
+    await expect(async () => device.showToScanner(await otherDevice.page.screenshot())).toPass({ timeout: 30_000 });
+}
+
 export async function goBack(device) {
     await getButton(device, 'Back').last().click();
 }
