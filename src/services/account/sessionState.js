@@ -4,7 +4,7 @@ export const INITIAL_SESSION_STATE = {
     accountId: null,
     username: null,
     serverUrl: null,
-    /** True from sign-up or sign-in until the steps that follow them are finished. */
+    /** True from sign-up or sign-in until the biometrics offer has been answered. */
     isOnboarding: false,
     /** @type {'unauthorized' | 'revoked' | null} Set when the server, not the user, ended the session. */
     signOutReason: null,

@@ -7,6 +7,8 @@ export const DEFAULT_SETTINGS = {
     /** @type {'system' | 'light' | 'dark'} */
     themeMode: 'system',
     accent: 'teal',
+    /** @type {'unasked' | 'on' | 'off'} */
+    notificationChoice: 'unasked',
     /** The server chosen on Welcome, or `null` for the build's default. */
     serverUrl: null,
     /** iOS keeps secure storage across an uninstall but not this store, so `false` also detects a reinstall. */

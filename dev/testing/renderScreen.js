@@ -1,0 +1,77 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { render } from '@testing-library/react-native';
+import EventEmitter from 'eventemitter3';
+
+import AppProviders from '~/pages/root/AppProviders';
+import { createQueryClient } from '~/store/createQueryClient';
+import sessionSlice from '~/store/reducers/session';
+import { createStore } from '~/store/store';
+
+import { createNodeAdapters } from './nodeAdapters';
+
+export const TEST_IDENTITY = {
+    accountId: '11111111-1111-4111-8111-111111111111',
+    username: 'river_owl',
+    serverUrl: 'https://chat.example.org',
+};
+
+const Stack = createStackNavigator();
+
+function createTestServices(services, messenger) {
+    const testMessenger = { events: new EventEmitter(), identity: TEST_IDENTITY, ...messenger };
+    return {
+        adapters: createNodeAdapters(),
+        events: new EventEmitter(),
+        getMessenger: () => testMessenger,
+        ...services,
+        lock: { runSystemDialog: openDialog => openDialog(), ...services?.lock },
+    };
+}
+
+/**
+ * Renders `element` under the app's providers, unlocked and online as `TEST_IDENTITY`.
+ *
+ * @param {object} [options]
+ * @param {object} [options.services] Overrides; `adapters` defaults to `createNodeAdapters()`.
+ * @param {object} [options.messenger] The parts that the component uses; `events` and `identity` have defaults.
+ * @param {object} [options.preloadedState] Whole slices, except `session`, which is merged into its default.
+ */
+export function renderWithProviders(element, { services, messenger, preloadedState } = {}) {
+    const testServices = createTestServices(services, messenger);
+    const session = {
+        ...sessionSlice.getInitialState(),
+        ...TEST_IDENTITY,
+        phase: 'unlocked',
+        connectionState: 'online',
+        ...preloadedState?.session,
+    };
+    const store = createStore({ services: testServices, preloadedState: { ...preloadedState, session } });
+    // A finite `gcTime` starts timers that outlive the test.
+    const queryClient = createQueryClient({ gcTime: Infinity });
+    const wrapper = ({ children }) => (
+        <AppProviders services={testServices} store={store} queryClient={queryClient}>
+            {children}
+        </AppProviders>
+    );
+    return { ...render(element, { wrapper }), store, services: testServices, messenger: testServices.getMessenger() };
+}
+
+/**
+ * Renders `Component` as the only screen of a stack, with the options of `renderWithProviders` and route `params`.
+ * What it does to leave that screen is recorded in `navigationActions`, as `{type, name, params}`.
+ */
+export function renderScreen(Component, { params, ...options } = {}) {
+    const navigationActions = [];
+    const recordAction = ({ type, payload }) =>
+        navigationActions.push({ type, name: payload?.name, params: payload?.params });
+    const result = renderWithProviders(
+        <NavigationContainer onUnhandledAction={recordAction}>
+            <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+                <Stack.Screen name="ScreenUnderTest" component={Component} initialParams={params} />
+            </Stack.Navigator>
+        </NavigationContainer>,
+        options,
+    );
+    return { ...result, navigationActions };
+}

@@ -1,0 +1,98 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+import { createServices } from '~/services/createServices';
+
+import { createNodeMediaStandIns } from '../standIns/media/node';
+import { createNodeAdapters } from './nodeAdapters';
+import { startTestServer } from './testServer';
+
+export const TEST_PASSWORD = 'violet anchor drum';
+
+export function createCredentials() {
+    return { username: `user_${randomBytes(6).toString('hex')}`, password: TEST_PASSWORD };
+}
+
+/** Makes the server handle the next request to `url`, and the app see a network failure. */
+export function dropNextResponse({ adapters: { network } }, url) {
+    const { httpAdapter } = network;
+    let isPending = true;
+    network.httpAdapter = async request => {
+        const response = await httpAdapter(request);
+        if (isPending && request.url === url) {
+            isPending = false;
+            throw new Error(`response to ${url} dropped`);
+        }
+        return response;
+    };
+}
+
+/**
+ * Registers the Jest hooks for a suite that runs whole apps (the result of `createServices`) against one real server.
+ */
+export function setUpTestApps() {
+    const runningApps = [];
+    let server;
+    let directory;
+
+    beforeAll(async () => {
+        directory = mkdtempSync(path.join(os.tmpdir(), 'tacet-apps-'));
+        server = await startTestServer();
+    });
+
+    afterEach(() => Promise.all(runningApps.splice(0).map(app => app.stop())));
+
+    afterAll(async () => {
+        await server.stop();
+        rmSync(directory, { recursive: true, force: true });
+    });
+
+    async function startApp({ config, ...options } = {}) {
+        const app = createServices({
+            ...createNodeAdapters({ ...options, config: { defaultServerUrl: server.url, ...config } }),
+            ...createNodeMediaStandIns({ directory: mkdtempSync(path.join(directory, 'device-')) }),
+        });
+        runningApps.push(app);
+        await app.start();
+        return app;
+    }
+
+    /** A cold start of the same device. */
+    async function restartApp(app, options) {
+        await app.stop();
+        return startApp({ storage: app.adapters.storage, ...options });
+    }
+
+    async function signUp(options) {
+        const app = await startApp(options);
+        const credentials = createCredentials();
+        await app.account.signUp(credentials);
+        return { app, credentials };
+    }
+
+    async function addDevice(credentials, revokedDeviceIds = []) {
+        const app = await startApp();
+        await app.account.addDevice({ ...credentials, revokedDeviceIds });
+        return app;
+    }
+
+    return { startApp, restartApp, signUp, addDevice, query: (...statement) => server.query(...statement) };
+}
+
+export const getPhase = app => app.account.getState().phase;
+
+export function leaveAndReturn({ adapters: { appState } }) {
+    appState.setState('background');
+    appState.setState('active');
+}
+
+/** A record in the encrypted store, which stands for the history. */
+export const writeMarker = app => app.getMessenger().records.transact(transaction => transaction.set('marker', true));
+export const readMarker = app => app.getMessenger().records.get('marker');
+
+export function countStoredValues({ adapters: { storage } }) {
+    const accountDatabases = [...storage.databases].filter(([name]) => name !== 'settings');
+    return accountDatabases.reduce((total, [, values]) => total + values.size, storage.secureValues.size);
+}

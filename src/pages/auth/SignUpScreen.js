@@ -1,0 +1,67 @@
+import { useRef } from 'react';
+import { useFormikContext } from 'formik';
+
+import AccountForm, { useFieldRefusal } from '~/components/account/AccountForm';
+import NewPasswordFields, { validateNewPasswordFields } from '~/components/account/NewPasswordFields';
+import Banner from '~/components/Banner';
+import { getErrorMessage } from '~/global/errors';
+import { USERNAME_MAX_LENGTH, USERNAME_MIN_LENGTH } from '~/global/limits';
+import { validateUsername } from '~/global/validation';
+import { useServices } from '~/store/hooks';
+
+import UsernameField from './UsernameField';
+import { useUsernameAvailability } from './useUsernameAvailability';
+
+const FIELD_PROPS_BY_AVAILABILITY = {
+    unknown: { hint: `${USERNAME_MIN_LENGTH} to ${USERNAME_MAX_LENGTH} letters, digits or underscores` },
+    checking: { hint: 'Checking…' },
+    available: { hint: 'Username available', hintColor: 'accent' },
+    unavailable: { error: getErrorMessage({ code: 'username_unavailable' }) },
+};
+
+function SignUpFields() {
+    const { values } = useFormikContext();
+    const passwordFieldRef = useRef(null);
+    const availabilityProps = FIELD_PROPS_BY_AVAILABILITY[useUsernameAvailability(values.username)];
+    const refusal = useFieldRefusal('username');
+
+    return (
+        <>
+            <UsernameField
+                nextFieldRef={passwordFieldRef}
+                {...availabilityProps}
+                error={refusal ?? availabilityProps.error}
+            />
+            <NewPasswordFields
+                ref={passwordFieldRef}
+                label="Password"
+                repeatLabel="Repeat password"
+                username={values.username}
+            />
+            <Banner
+                tone="warning"
+                icon="key-outline"
+                title="Nothing can be recovered"
+                text="Nobody can reset a forgotten password. If you lose this device, your password won’t bring back its key or its messages."
+            />
+        </>
+    );
+}
+
+export default function SignUpScreen() {
+    const { account } = useServices();
+
+    return (
+        <AccountForm
+            title="Create your account"
+            description="People find you only by your exact username."
+            initialValues={{ username: '', password: '', repeatedPassword: '' }}
+            validate={values => ({ username: validateUsername(values.username), ...validateNewPasswordFields(values) })}
+            onSubmit={({ username, password }) => account.signUp({ username, password })}
+            fieldNamesByErrorCode={{ username_unavailable: 'username' }}
+            submitLabel="Create account"
+        >
+            <SignUpFields />
+        </AccountForm>
+    );
+}
