@@ -90,8 +90,9 @@ CREATE TABLE join_requests (
 );
 CREATE INDEX ON join_requests (account_id);
 
--- A row is inserted before each code phrase check; a correct phrase deletes the rows.
+-- A row is inserted before each code phrase check, and stays only if the phrase was incorrect.
 CREATE TABLE code_phrase_attempts (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     room_id uuid NOT NULL REFERENCES rooms ON DELETE CASCADE,
     account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
     attempted_at timestamptz NOT NULL

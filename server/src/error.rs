@@ -43,6 +43,7 @@ pub enum ErrorCode {
     AttachmentNotFound,
     AttachmentTooLarge,
     AttachmentQuotaExceeded,
+    RangeNotSatisfiable,
     StorageFull,
 }
 
@@ -77,6 +78,7 @@ impl ErrorCode {
             Self::AttachmentNotFound => (404, "no such attachment is available to the caller"),
             Self::AttachmentTooLarge => (413, "the attachment exceeds the size limit"),
             Self::AttachmentQuotaExceeded => (413, "undelivered attachments exceed the quota"),
+            Self::RangeNotSatisfiable => (416, "Range is invalid or outside the blob"),
             Self::StorageFull => (507, "the attachment volume is full"),
         }
     }

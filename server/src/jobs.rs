@@ -10,9 +10,9 @@ use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
 
 use crate::database::{self, SWEEP_LOCK_ID};
-use crate::delivery;
 use crate::error::ApiResult;
 use crate::state::AppState;
+use crate::{accounts, attachments, delivery, rooms};
 
 const EVERY_TEN_MINUTES: &str = "0 */10 * * * *";
 /// One connection holds the advisory lock while the other runs the sweeps.
@@ -58,7 +58,11 @@ pub async fn run_sweeps(pool: &PgPool, state: &AppState) -> ApiResult<()> {
         return Ok(());
     }
 
-    delivery::delete_expired(pool, state.clock.now()).await?;
+    let now = state.clock.now();
+    delivery::delete_expired(pool, now).await?;
+    accounts::store::delete_expired_reservations(pool, now).await?;
+    rooms::delete_expired(pool, now).await?;
+    attachments::cleanup::run_sweep(pool, state).await?;
 
     Ok(lock_transaction.commit().await?)
 }

@@ -1,5 +1,8 @@
 //! The Tacet relay server. It stores routing data and ciphertext only.
 
+pub mod accounts;
+pub mod attachments;
+pub mod blocks;
 pub mod clock;
 pub mod config;
 pub mod database;
@@ -14,6 +17,7 @@ pub mod logging;
 pub mod metrics;
 pub mod openapi;
 pub mod rate_limits;
+pub mod rooms;
 pub mod routes;
 pub mod secret_hasher;
 pub mod sessions;

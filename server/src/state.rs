@@ -1,5 +1,6 @@
 use std::sync::Arc;
 
+use crate::attachments::{BlobStore, UploadLimiter};
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::metrics::Metrics;
@@ -13,6 +14,8 @@ pub struct AppState {
     pub clock: Arc<dyn Clock>,
     pub rate_limits: RateLimits,
     pub secret_hasher: SecretHasher,
+    pub blobs: BlobStore,
+    pub upload_limiter: UploadLimiter,
     pub metrics: Metrics,
 }
 
@@ -22,6 +25,8 @@ impl AppState {
             clock,
             rate_limits: RateLimits::new(&config.rates),
             secret_hasher: SecretHasher::new(config.hash_concurrency),
+            blobs: BlobStore::new(config.attachment_directory.clone()),
+            upload_limiter: UploadLimiter::default(),
             metrics: Metrics::default(),
             config,
         }

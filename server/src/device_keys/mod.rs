@@ -1,5 +1,6 @@
 //! Device keys: the public keys that messages are sealed to.
 
+pub mod handlers;
 pub mod store;
 
 use chrono::{DateTime, Utc};
@@ -8,9 +9,13 @@ use sha2::{Digest, Sha256};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::encoding::Base64Bytes;
+use crate::encoding::{Base64Array, Base64Bytes};
 
 const FINGERPRINT_BYTES: usize = 16;
+
+pub type PublicKey = Base64Array<32>;
+/// Proves that a sign-in comes from the device that registered a key.
+pub type DeviceSecret = Base64Array<32>;
 
 #[derive(Clone, Debug, Serialize, ToSchema)]
 pub struct DeviceKey {
