@@ -1,0 +1,53 @@
+import { useState } from 'react';
+
+import ActionSheet from '~/components/ActionSheet';
+import ListRow from '~/components/ListRow';
+import { showErrorToast } from '~/components/toast';
+import { formatTimer } from '~/global/formatting';
+import { TIMER_OPTIONS_SECONDS } from '~/global/timers';
+import { useMessenger } from '~/store/hooks';
+
+import { useConversation } from './hooks/useConversation';
+
+/** The disappearing-message timer, as a row of a ListSection. In a room only admins can change it. */
+export default function TimerRow({ conversationId, isReadOnly = false }) {
+    const { composer } = useMessenger();
+    const conversation = useConversation(conversationId);
+    const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+    if (!conversation) {
+        return null;
+    }
+    const { kind, role, closedReason, isRequest, expiresInSeconds } = conversation;
+    const needsAdmin = kind === 'room' && role !== 'admin';
+    const canChange = !isReadOnly && !needsAdmin && !closedReason && !isRequest;
+
+    function selectTimer(seconds) {
+        if (seconds !== expiresInSeconds) {
+            composer.setTimer(conversationId, seconds).catch(showErrorToast);
+        }
+    }
+
+    return (
+        <>
+            <ListRow
+                icon="timer-outline"
+                title="Disappearing messages"
+                description={needsAdmin ? 'Only admins can change this' : 'Applies to new messages, for everyone'}
+                value={formatTimer(expiresInSeconds)}
+                hasChevron={canChange}
+                onPress={canChange ? () => setIsSheetVisible(true) : undefined}
+            />
+            <ActionSheet
+                isVisible={isSheetVisible}
+                title="New messages disappear after"
+                actions={[null, ...TIMER_OPTIONS_SECONDS].map(seconds => ({
+                    label: formatTimer(seconds),
+                    isSelected: seconds === expiresInSeconds,
+                    onPress: () => selectTimer(seconds),
+                }))}
+                onDismiss={() => setIsSheetVisible(false)}
+            />
+        </>
+    );
+}

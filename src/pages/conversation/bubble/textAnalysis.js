@@ -1,0 +1,61 @@
+import { find as findLinks } from 'linkifyjs';
+import { isEmojiPresentation, isExtendedPictographic } from 'unicode-segmenter/emoji';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+const MAX_LARGE_EMOJI_COUNT = 3;
+const MAX_LARGE_EMOJI_TEXT_LENGTH = 64;
+const EMOJI_VARIATION_SELECTOR = '\uFE0F';
+const LETTER_PATTERN = /\p{L}/u;
+// Hebrew, Arabic, Syriac, Thaana, N'Ko and their presentation forms.
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+const BIDI_CONTROL_PATTERN = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+const WEB_ADDRESS_PATTERN = /^https?:\/\//i;
+
+function isEmoji(grapheme) {
+    const codePoint = grapheme.codePointAt(0);
+    return (
+        isEmojiPresentation(codePoint) ||
+        grapheme.includes(EMOJI_VARIATION_SELECTOR) ||
+        (isExtendedPictographic(codePoint) && grapheme.length > 1)
+    );
+}
+
+/** True for one to three emoji and nothing else but whitespace. */
+export function isShortEmojiText(text) {
+    if (text.length > MAX_LARGE_EMOJI_TEXT_LENGTH) {
+        return false;
+    }
+    const graphemes = [...splitGraphemes(text.replace(/\s/g, ''))];
+    return graphemes.length > 0 && graphemes.length <= MAX_LARGE_EMOJI_COUNT && graphemes.every(isEmoji);
+}
+
+/** A text's direction is that of its first letter, as in the Unicode bidirectional algorithm. */
+export function isRightToLeft(text) {
+    return RIGHT_TO_LEFT_PATTERN.test(LETTER_PATTERN.exec(text)?.[0] ?? '');
+}
+
+/** Splits `text` into `{text, url}` segments. `url` is null except for http and https addresses. */
+export function splitLinks(text) {
+    const links = findLinks(text, 'url', { defaultProtocol: 'https' }).filter(link =>
+        WEB_ADDRESS_PATTERN.test(link.href),
+    );
+    const segments = [];
+    let offset = 0;
+    for (const link of links) {
+        segments.push({ text: text.slice(offset, link.start), url: null }, { text: link.value, url: link.href });
+        offset = link.end;
+    }
+    segments.push({ text: text.slice(offset), url: null });
+    return segments.filter(segment => segment.text !== '');
+}
+
+/**
+ * Where `url` really leads. `host` omits the user information before an "@", and `hasNonAsciiHost` flags letters
+ * that may imitate another site's. Bidi controls, which could reorder the displayed text, are percent-encoded.
+ */
+export function getLinkDestination(url) {
+    const address = url.replace(BIDI_CONTROL_PATTERN, control => encodeURIComponent(control));
+    const authority = address.replace(WEB_ADDRESS_PATTERN, '').split(/[/\\?#]/)[0];
+    const host = authority.slice(authority.lastIndexOf('@') + 1).toLowerCase();
+    return { address, host, hasNonAsciiHost: /[^ -~]/.test(host) };
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import AppButton from '~/components/AppButton';
+import { getConversationName } from '~/global/formatting';
+import { useMessenger } from '~/store/hooks';
+
+import BlockDialog from '../contact/BlockDialog';
+import DeleteChatDialog from '../contact/DeleteChatDialog';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import FooterBar from './FooterBar';
+
+export default function RequestBar({ conversation }) {
+    const { contacts } = useMessenger();
+    const [openDialog, setOpenDialog] = useState(null);
+    const [acceptRequest, isAccepting] = useAsyncAction(() => contacts.acceptRequest(conversation.id));
+    const closeDialog = () => setOpenDialog(null);
+
+    return (
+        <>
+            <FooterBar
+                title={`${getConversationName(conversation)} wants to chat`}
+                text="Until you accept, their links are off and their files are not downloaded."
+            >
+                <AppButton
+                    label="Block"
+                    variant="danger"
+                    isCompact
+                    style={styles.button}
+                    onPress={() => setOpenDialog('block')}
+                />
+                <AppButton
+                    label="Delete"
+                    variant="secondary"
+                    isCompact
+                    style={styles.button}
+                    onPress={() => setOpenDialog('delete')}
+                />
+                <AppButton
+                    label="Accept"
+                    isCompact
+                    isLoading={isAccepting}
+                    style={styles.button}
+                    onPress={acceptRequest}
+                />
+            </FooterBar>
+            <BlockDialog conversation={conversation} isVisible={openDialog === 'block'} onDismiss={closeDialog} />
+            <DeleteChatDialog conversation={conversation} isVisible={openDialog === 'delete'} onDismiss={closeDialog} />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: { flexGrow: 1 },
+});

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+
+import ConfirmDialog from '~/components/ConfirmDialog';
+import TextField from '~/components/TextField';
+import { ROOM_NAME_MAX_LENGTH } from '~/global/limits';
+import { countGraphemes, normalizeRoomName } from '~/global/validation';
+import { useMessenger } from '~/store/hooks';
+
+import { useAsyncAction } from '../hooks/useAsyncAction';
+
+/** Mounted only while open, so each opening starts from the stored nickname. A nickname has a room name's rules. */
+export default function NicknameDialog({ conversation, onDismiss }) {
+    const { conversations } = useMessenger();
+    const [text, setText] = useState(conversation.nickname ?? '');
+    const nickname = normalizeRoomName(text);
+    const isTooLong = countGraphemes(nickname) > ROOM_NAME_MAX_LENGTH;
+
+    const [saveNickname, isSaving] = useAsyncAction(async () => {
+        if (!isTooLong) {
+            await conversations.update(conversation.id, { nickname: nickname || null });
+            onDismiss();
+        }
+    });
+
+    return (
+        <ConfirmDialog
+            isVisible
+            title={`Name for ${conversation.title}`}
+            confirmLabel="Save"
+            isLoading={isSaving}
+            onConfirm={saveNickname}
+            onDismiss={onDismiss}
+        >
+            <TextField
+                label="Nickname"
+                hint="Only you see it. Leave it empty to use their username."
+                error={isTooLong ? `Use at most ${ROOM_NAME_MAX_LENGTH} characters` : undefined}
+                value={text}
+                autoFocus
+                autoCapitalize="words"
+                autoComplete="off"
+                returnKeyType="done"
+                onChangeText={setText}
+                onSubmitEditing={saveNickname}
+            />
+        </ConfirmDialog>
+    );
+}

@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+
+import { showErrorToast } from '~/components/toast';
+import { useMessenger, useMessengerEvent } from '~/store/hooks';
+
+/** The stored contact for `accountId`, kept current. Null while it loads, and when `accountId` is null. */
+export function useContact(accountId) {
+    const { contacts } = useMessenger();
+    const [contact, setContact] = useState(null);
+
+    useEffect(() => {
+        if (accountId) {
+            contacts.get(accountId).then(setContact, showErrorToast);
+            // Finds new keys and deleted accounts. Offline the stored contact stands, and sending checks again.
+            contacts.refresh(accountId).catch(() => {});
+        }
+    }, [contacts, accountId]);
+
+    useMessengerEvent('contactChanged', changedContact => {
+        if (changedContact.accountId === accountId) {
+            setContact(changedContact);
+        }
+    });
+
+    return contact?.accountId === accountId ? contact : null;
+}

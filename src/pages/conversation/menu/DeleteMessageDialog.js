@@ -1,0 +1,34 @@
+import ConfirmDialog from '~/components/ConfirmDialog';
+import { useMessenger } from '~/store/hooks';
+
+import { useAsyncAction } from '../hooks/useAsyncAction';
+
+const LOCAL_TEXTS = {
+    title: 'Delete for me?',
+    message: 'This message is removed from this device only.',
+};
+
+const EVERYONE_TEXTS = {
+    title: 'Delete for everyone?',
+    message: 'It is removed on every device in this chat. People will see that you deleted a message.',
+};
+
+export default function DeleteMessageDialog({ message, isForEveryone = false, isVisible, onDismiss }) {
+    const { composer, history } = useMessenger();
+    const [deleteMessage, isDeleting] = useAsyncAction(async () => {
+        await (isForEveryone ? composer.deleteForEveryone(message.key) : history.deleteMessage(message.key));
+        onDismiss();
+    });
+
+    return (
+        <ConfirmDialog
+            {...(isForEveryone ? EVERYONE_TEXTS : LOCAL_TEXTS)}
+            isVisible={isVisible}
+            confirmLabel="Delete"
+            isDestructive
+            isLoading={isDeleting}
+            onConfirm={deleteMessage}
+            onDismiss={onDismiss}
+        />
+    );
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+
+import { useTimelineMessage } from '../hooks/useTimelineMessage';
+import DeleteMessageDialog from './DeleteMessageDialog';
+import LinkDialog from './LinkDialog';
+import MessageMenu from './MessageMenu';
+import ReactionsSheet from './ReactionsSheet';
+
+/**
+ * The sheets and dialogs of a conversation, one at a time. `overlay` is null, `{type: 'link', url}`, or
+ * `{type, messageKey}` with the type 'menu', 'reactions', 'deleteLocally' or 'deleteForEveryone'.
+ */
+export default function MessageOverlays({ overlay, onChange }) {
+    // The previous overlay's content stays rendered while it animates out.
+    const [lastOverlay, setLastOverlay] = useState(overlay);
+    if (overlay && overlay !== lastOverlay) {
+        setLastOverlay(overlay);
+    }
+    const message = useTimelineMessage(lastOverlay?.messageKey);
+    const onDismiss = () => onChange(null);
+
+    if (lastOverlay?.url) {
+        return <LinkDialog url={lastOverlay.url} isVisible={Boolean(overlay)} onDismiss={onDismiss} />;
+    }
+    if (!message) {
+        return null;
+    }
+    const getProps = type => ({ message, isVisible: overlay?.type === type, onDismiss });
+    return (
+        <>
+            <MessageMenu {...getProps('menu')} />
+            <ReactionsSheet {...getProps('reactions')} />
+            <DeleteMessageDialog {...getProps('deleteLocally')} />
+            <DeleteMessageDialog {...getProps('deleteForEveryone')} isForEveryone />
+        </>
+    );
+}
