@@ -105,8 +105,6 @@ export function describeNotice({ kind, username, isOwn, expiresInSeconds }) {
     switch (kind) {
         case 'key_changed':
             return `${subject}’s safety fingerprint changed`;
-        case 'own_device_added':
-            return 'A new device signed in to your account';
         case 'undecryptable':
             return `A message from ${username ?? 'someone'} couldn’t be decrypted`;
         case 'account_deleted':

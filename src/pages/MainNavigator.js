@@ -8,13 +8,25 @@ import { hideToast } from '~/components/toast';
 import conversationScreens from './conversation/screens';
 import homeScreens from './home/screens';
 import mediaScreens from './media/screens';
+import notificationScreens from './notifications/screens';
+import { useNotificationRouting } from './notifications/useNotificationRouting';
 import roomScreens from './room/screens';
 import settingsScreens from './settings/screens';
 import { useStackOptions } from './stackOptions';
 
 const Stack = createStackNavigator();
 
-const SCREENS = [...homeScreens, ...roomScreens, ...conversationScreens, ...mediaScreens, ...settingsScreens];
+/** Matches a damaged invite too, so that Profile explains it. Other URLs that launch the app open no screen. */
+const INVITE_LINK_PATTERN = /^tacet:\/\/(user|room)\b/i;
+
+const SCREENS = [
+    ...homeScreens,
+    ...roomScreens,
+    ...conversationScreens,
+    ...mediaScreens,
+    ...settingsScreens,
+    ...notificationScreens,
+];
 
 /**
  * The navigator of the unlocked app. `initialState` restores the screens that were open before a lock.
@@ -25,10 +37,13 @@ export default function MainNavigator({ initialState, onStateChange, pendingLink
     const stackOptions = useStackOptions();
     const navigationRef = useNavigationContainerRef();
     const [isReady, setIsReady] = useState(false);
+    useNotificationRouting(navigationRef, isReady);
 
     useEffect(() => {
         if (isReady && pendingLink) {
-            navigationRef.navigate('Profile', { code: pendingLink });
+            if (INVITE_LINK_PATTERN.test(pendingLink)) {
+                navigationRef.navigate('Profile', { code: pendingLink });
+            }
             onLinkHandled();
         }
     }, [isReady, pendingLink, navigationRef, onLinkHandled]);

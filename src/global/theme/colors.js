@@ -6,6 +6,7 @@ const FIXED_COLORS = {
     onMedia: '#FFFFFF',
     qrBackground: '#FFFFFF',
     qrForeground: '#111417',
+    qrSecondary: '#56616C',
     switchThumb: '#FFFFFF',
 };
 

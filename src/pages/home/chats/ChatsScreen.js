@@ -1,0 +1,172 @@
+import { useCallback, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { Divider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+
+import AppText from '~/components/AppText';
+import ConnectionIndicator from '~/components/ConnectionIndicator';
+import EmptyState from '~/components/EmptyState';
+import ErrorState from '~/components/ErrorState';
+import Header from '~/components/Header';
+import IconButton from '~/components/IconButton';
+import LoadingState from '~/components/LoadingState';
+import Screen from '~/components/Screen';
+import { useCurrentTime } from '~/components/useCurrentTime';
+import { RADIUS, SPACING } from '~/global/theme';
+import NotificationOffer from '~/pages/notifications/NotificationOffer';
+import { loadConversations } from '~/store/actions/conversations';
+import { useAdapters, useMessenger } from '~/store/hooks';
+import { selectListedConversations, selectLoadStatus } from '~/store/reducers/conversations';
+
+import ConversationMenu from './ConversationMenu';
+import ConversationRow, { ROW_TEXT_INSET } from './ConversationRow';
+import EmptyChatsIllustration from './EmptyChatsIllustration';
+import JoinRequestSummary from './JoinRequestSummary';
+import NewDeviceAlert from './NewDeviceAlert';
+
+const CONNECT_BUTTON_SIZE = 56;
+
+// FlashList would otherwise keep the previous first row in position and hide a conversation that moves above it.
+const SCROLL_ANCHORING = { disabled: true };
+
+function RowDivider() {
+    return <Divider style={styles.divider} />;
+}
+
+function ListHeader() {
+    return (
+        <>
+            <NewDeviceAlert />
+            <NotificationOffer style={styles.banner} />
+            <JoinRequestSummary />
+        </>
+    );
+}
+
+export default function ChatsScreen({ navigation }) {
+    const dispatch = useDispatch();
+    const messenger = useMessenger();
+    const { haptics } = useAdapters();
+    const insets = useSafeAreaInsets();
+    const now = useCurrentTime();
+    const loadStatus = useSelector(selectLoadStatus);
+    const conversations = useSelector(selectListedConversations);
+    const [menu, setMenu] = useState(null);
+
+    const openChat = useCallback(
+        conversationId => navigation.navigate('Conversation', { conversationId }),
+        [navigation],
+    );
+    const openSheet = useCallback(
+        conversationId => {
+            haptics.play('longPress');
+            setMenu({ conversationId, step: 'sheet' });
+        },
+        [haptics],
+    );
+    const renderRow = useCallback(
+        ({ item }) => (
+            <ConversationRow
+                conversation={item}
+                now={now}
+                onPress={openChat}
+                onLongPress={openSheet}
+                onOpenMenu={setMenu}
+            />
+        ),
+        [now, openChat, openSheet],
+    );
+    const contentPadding = { paddingBottom: insets.bottom + CONNECT_BUTTON_SIZE + SPACING.xxl };
+
+    function renderContent() {
+        if (loadStatus === 'failed') {
+            return (
+                <ErrorState
+                    title="Your chats didn’t open"
+                    description="Tacet couldn’t read them from this device. Nothing was deleted."
+                    onRetry={() => dispatch(loadConversations(messenger))}
+                />
+            );
+        }
+        if (loadStatus === 'loading') {
+            return <LoadingState />;
+        }
+        if (conversations.length === 0) {
+            return (
+                <ScrollView contentContainerStyle={[styles.emptyContent, contentPadding]}>
+                    <ListHeader />
+                    <EmptyState
+                        illustration={<EmptyChatsIllustration />}
+                        title="No chats yet — connect with someone"
+                        description="Swap QR codes or search for a username. No phone number needed."
+                        actionLabel="Find someone"
+                        onAction={() => navigation.navigate('Connect', { tab: 'search' })}
+                    />
+                </ScrollView>
+            );
+        }
+        return (
+            <FlashList
+                data={conversations}
+                renderItem={renderRow}
+                keyExtractor={conversation => conversation.id}
+                ItemSeparatorComponent={RowDivider}
+                ListHeaderComponent={ListHeader}
+                maintainVisibleContentPosition={SCROLL_ANCHORING}
+                contentContainerStyle={contentPadding}
+            />
+        );
+    }
+
+    const header = (
+        <Header
+            isLarge
+            hasBackButton={false}
+            actions={
+                <>
+                    <IconButton icon="magnify" label="Search chats" onPress={() => navigation.navigate('Search')} />
+                    <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
+                </>
+            }
+        >
+            <View style={styles.title}>
+                <AppText role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4}>
+                    Chats
+                </AppText>
+                <ConnectionIndicator />
+            </View>
+        </Header>
+    );
+
+    return (
+        <Screen header={header} edges={['left', 'right']}>
+            {renderContent()}
+            <IconButton
+                icon="plus"
+                label="Connect"
+                variant="filled"
+                size={28}
+                onPress={() => navigation.navigate('Connect')}
+                style={[styles.connectButton, { bottom: insets.bottom + SPACING.lg }]}
+            />
+            <ConversationMenu menu={menu} onChange={setMenu} />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+    divider: { marginLeft: ROW_TEXT_INSET },
+    banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+    emptyContent: { flexGrow: 1 },
+    connectButton: {
+        position: 'absolute',
+        right: SPACING.lg,
+        width: CONNECT_BUTTON_SIZE,
+        height: CONNECT_BUTTON_SIZE,
+        borderRadius: RADIUS.bubble,
+        boxShadow: '0 4px 14px rgba(0, 0, 0, 0.24)',
+    },
+});

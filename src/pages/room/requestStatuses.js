@@ -1,0 +1,21 @@
+/** How each status of the user's own join request is presented. */
+export const REQUEST_STATUSES = {
+    pending: {
+        icon: 'clock-outline',
+        tone: 'warning',
+        title: 'Request pending',
+        description: 'An admin will review it. The room appears in Chats as soon as you’re in.',
+    },
+    approved: {
+        icon: 'check',
+        tone: 'info',
+        title: 'Request approved',
+        description: 'You’re in. You’ll see the messages that are sent from now on.',
+    },
+    rejected: {
+        icon: 'close',
+        tone: 'error',
+        title: 'Request rejected',
+        description: 'An admin turned it down. You can ask again 24 hours after their decision.',
+    },
+};
