@@ -3,6 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 
 const SECURE_NAME_PATTERN = /^[\w.-]+$/;
+const MAX_SQLITE_VARIABLE_COUNT = 32_766;
 
 /**
  * Everything that a device keeps across a restart.
@@ -20,6 +21,14 @@ function checkSecureName(name) {
         throw new Error(`secure storage name "${name}" does not match ${SECURE_NAME_PATTERN}`);
     }
     return name;
+}
+
+/** AsyncStorage binds one SQL variable for each name in a call. */
+function checkBatchSize(items) {
+    if (items.length > MAX_SQLITE_VARIABLE_COUNT) {
+        throw new Error(`${items.length} names in one call exceed SQLite's limit of ${MAX_SQLITE_VARIABLE_COUNT}`);
+    }
+    return items;
 }
 
 export function createMemorySecureStorage({ secureValues }) {
@@ -42,9 +51,11 @@ export function createMemoryKeyValueStorage({ databases }) {
             }
             const values = databases.get(databaseName);
             return {
-                getMany: async names => Object.fromEntries(names.map(name => [name, values.get(name) ?? null])),
-                setMany: async entries => Object.entries(entries).forEach(([name, value]) => values.set(name, value)),
-                removeMany: async names => names.forEach(name => values.delete(name)),
+                getMany: async names =>
+                    Object.fromEntries(checkBatchSize(names).map(name => [name, values.get(name) ?? null])),
+                setMany: async entries =>
+                    checkBatchSize(Object.entries(entries)).forEach(([name, value]) => values.set(name, value)),
+                removeMany: async names => checkBatchSize(names).forEach(name => values.delete(name)),
                 getAllKeys: async () => [...values.keys()],
                 clear: async () => values.clear(),
             };

@@ -34,6 +34,10 @@ describe('Android', () => {
         expect(readFile('android/app/build.gradle')).toContain("applicationId 'app.tacet.messenger'");
     });
 
+    test('the oldest supported version is Android 12', () => {
+        expect(readFile('android/gradle.properties')).toContain('android.minSdkVersion=31');
+    });
+
     test("with the libraries' manifests merged in, only the permissions that Tacet uses remain", () => {
         const ownElements = manifest['uses-permission'];
         const removedNames = ownElements.filter(isRemoved).map(getName);

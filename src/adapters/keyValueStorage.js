@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
-/** Each name opens its own SQLite database, in which `setMany` is one transaction. */
+/** Each name opens its own SQLite database, in which `setMany` is one transaction. A call takes at most 32,766 names. */
 export function createKeyValueStorage() {
     return {
         open(databaseName) {
