@@ -1,5 +1,6 @@
 import EventEmitter from 'eventemitter3';
 
+import { createAttachments } from './attachments';
 import { createComposer } from './composer/composer';
 import { createBlockList } from './contacts/blockList';
 import { createContactStore } from './contacts/contactStore';
@@ -30,9 +31,17 @@ import { createLocalStore } from './storage/createLocalStore';
  * @param {object} options
  * @param {object} options.identity `{serverUrl, accountId, username, deviceKeyId, publicKey, privateKey, storageKey,
  *     token, databaseName}`, with keys as bytes.
+ * @param {object} [options.attachmentImporter] Outlives the messenger, so that a file picked during a lock is kept.
  * @param {(reason: 'unauthorized' | 'revoked') => void} options.onUnauthorized Called when the socket is refused.
  */
-export async function createMessenger({ adapters, api, identity, onUnauthorized }) {
+export async function createMessenger({
+    adapters,
+    api,
+    identity,
+    attachmentImporter,
+    runSystemDialog,
+    onUnauthorized,
+}) {
     const events = new EventEmitter();
     const localStore = await createLocalStore({ adapters, identity, events });
     const { records, conversations, history, preferences, search } = localStore;
@@ -64,6 +73,15 @@ export async function createMessenger({ adapters, api, identity, onUnauthorized 
     const composer = createComposer({ adapters, identity, records, conversations, history, outbox });
     const contacts = createContacts({ ...context, blockList, directChats, directory, participants });
     const rooms = createRooms({ ...context, composer, outbox, roomStore, roomSync });
+    const attachments = createAttachments({
+        ...context,
+        history,
+        conversations,
+        composer,
+        outbox,
+        attachmentImporter,
+        runSystemDialog,
+    });
 
     // This deletes what expired while the app was closed, so it follows the removal hooks and precedes any view.
     await localStore.start();
@@ -71,6 +89,7 @@ export async function createMessenger({ adapters, api, identity, onUnauthorized 
     /** Starts sending and receiving. It does not wait for the network. */
     async function start() {
         await outbox.start();
+        await attachments.start();
         connection.start();
     }
 
@@ -79,6 +98,7 @@ export async function createMessenger({ adapters, api, identity, onUnauthorized 
         connection.stopHeartbeat();
         inbox.stop();
         try {
+            await attachments.stop();
             await outbox.flush();
         } finally {
             [outbox, accountSync, roomSync, connection].forEach(part => part.stop());
@@ -101,6 +121,7 @@ export async function createMessenger({ adapters, api, identity, onUnauthorized 
         outbox,
         contacts: { ...contacts, ...ownDevices },
         rooms,
+        attachments,
         start,
         stop,
     };

@@ -7,7 +7,7 @@ const VIDEO_BITS_PER_SECOND = 3_000_000;
 
 /**
  * `mode` is 'photo' or 'video' and `facing` is 'back' or 'front'. The ref has `takePhoto()` and
- * `recordVideo({maxBytes})`, which resolve to `{path}`, and `stopRecording()`, which ends `recordVideo`.
+ * `recordVideo({maxBytes})`, which resolve to `{path, mimeType?}`, and `stopRecording()`, which ends `recordVideo`.
  */
 export default function CameraView({ ref, mode, facing, isFlashOn, isMuted, onReady, onError, style }) {
     const cameraRef = useRef(null);
@@ -22,7 +22,10 @@ export default function CameraView({ ref, mode, facing, isFlashOn, isMuted, onRe
             async recordVideo({ maxBytes }) {
                 // iOS applies videoBitrate only when a codec is named.
                 const { uri } = await cameraRef.current.recordAsync({ maxFileSize: maxBytes, codec: 'avc1' });
-                return { path: convertUriToPath(uri) };
+                return {
+                    path: convertUriToPath(uri),
+                    mimeType: uri.endsWith('.mov') ? 'video/quicktime' : 'video/mp4',
+                };
             },
             stopRecording: () => cameraRef.current?.stopRecording(),
         }),
