@@ -12,7 +12,7 @@ use tokio_util::sync::CancellationToken;
 use crate::database::{self, SWEEP_LOCK_ID};
 use crate::error::ApiResult;
 use crate::state::AppState;
-use crate::{accounts, attachments, delivery, rooms};
+use crate::{accounts, attachments, delivery, push, rooms};
 
 const EVERY_TEN_MINUTES: &str = "0 */10 * * * *";
 /// One connection holds the advisory lock while the other runs the sweeps.
@@ -61,6 +61,7 @@ pub async fn run_sweeps(pool: &PgPool, state: &AppState) -> ApiResult<()> {
     let now = state.clock.now();
     delivery::delete_expired(pool, now).await?;
     accounts::store::delete_expired_reservations(pool, now).await?;
+    push::store::delete_expired(pool, now).await?;
     rooms::delete_expired(pool, now).await?;
     attachments::cleanup::run_sweep(pool, state).await?;
 

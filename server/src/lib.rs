@@ -16,6 +16,7 @@ pub mod jobs;
 pub mod logging;
 pub mod metrics;
 pub mod openapi;
+pub mod push;
 pub mod rate_limits;
 pub mod rooms;
 pub mod routes;

@@ -4,6 +4,7 @@ use std::sync::Arc;
 use tacet_server::clock::SystemClock;
 use tacet_server::config::Config;
 use tacet_server::logging;
+use tacet_server::push::SocketPushGateway;
 use tacet_server::startup::Application;
 use tokio_util::sync::CancellationToken;
 
@@ -21,7 +22,8 @@ async fn main() -> ExitCode {
 
 async fn run_server() -> anyhow::Result<()> {
     let config = Config::from_environment()?;
-    let application = Application::build(config, Arc::new(SystemClock)).await?;
+    let application =
+        Application::build(config, Arc::new(SystemClock), Arc::new(SocketPushGateway)).await?;
     let shutdown = CancellationToken::new();
     cancel_on_signal(shutdown.clone())?;
     println!("listening on {}", application.url());

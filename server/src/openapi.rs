@@ -9,6 +9,7 @@ use utoipa_actix_web::AppExt;
 
 use crate::delivery::{ClientFrame, ServerFrame};
 use crate::error::ApiError;
+use crate::push::{PushClientFrame, PushServerFrame};
 use crate::routes;
 
 /// Schemas that no handler mentions, such as socket frames, are listed here.
@@ -16,7 +17,7 @@ use crate::routes;
 #[openapi(
     info(title = "Tacet API"),
     security(("session_token" = [])),
-    components(schemas(ApiError, ClientFrame, ServerFrame))
+    components(schemas(ApiError, ClientFrame, ServerFrame, PushClientFrame, PushServerFrame))
 )]
 struct BaseDocument;
 

@@ -3,7 +3,7 @@
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::rooms::join_requests;
-use crate::{accounts, attachments, blocks, delivery, device_keys, health, rooms, sessions};
+use crate::{accounts, attachments, blocks, delivery, device_keys, health, push, rooms, sessions};
 
 pub fn configure(config: &mut ServiceConfig) {
     config
@@ -37,5 +37,9 @@ pub fn configure(config: &mut ServiceConfig) {
         .service(attachments::upload::upload_attachment)
         .service(attachments::download::download_attachment)
         .service(attachments::download::confirm_attachment)
-        .service(delivery::open_socket);
+        .service(delivery::open_socket)
+        .service(push::handlers::set_push_token)
+        .service(push::handlers::delete_push_token)
+        .service(push::handlers::send_test_push)
+        .service(push::open_push_socket);
 }

@@ -16,6 +16,7 @@ use crate::clock::Clock;
 use crate::config::Config;
 use crate::delivery::Delivery;
 use crate::http::{extractor_errors, middleware};
+use crate::push::PushGateway;
 use crate::state::AppState;
 use crate::{database, jobs, metrics, routes, tls};
 
@@ -36,7 +37,11 @@ pub struct Application {
 
 impl Application {
     /// Migrates the database and binds the ports. Requests are served once `run_until` is awaited.
-    pub async fn build(config: Config, clock: Arc<dyn Clock>) -> anyhow::Result<Self> {
+    pub async fn build(
+        config: Config,
+        clock: Arc<dyn Clock>,
+        push_gateway: Arc<dyn PushGateway>,
+    ) -> anyhow::Result<Self> {
         let listener = bind_listener(config.listen_address, "TACET_LISTEN_ADDRESS")?;
         let metrics_listener = config
             .metrics_address
@@ -47,7 +52,7 @@ impl Application {
             .await
             .context("cannot create TACET_ATTACHMENT_DIRECTORY")?;
 
-        let state = Data::new(AppState::new(config, clock));
+        let state = Data::new(AppState::new(config, clock, push_gateway));
         let delivery = Delivery::start(state.clone())
             .await
             .context("cannot listen for notices from other nodes")?;

@@ -27,7 +27,8 @@ pub async fn purge_account(pool: &PgPool, account_id: Uuid, key_ids: &[Uuid]) ->
     wait_for_running_batches(pool).await?;
     // Envelopes go first: once they are gone, no `ack` can queue another receipt for the account.
     sqlx::query!(
-        "WITH deleted_marks AS (DELETE FROM full_queues WHERE sender_id = $1)
+        "WITH deleted_marks AS (DELETE FROM full_queues WHERE sender_id = $1),
+             deleted_pushes AS (DELETE FROM pending_pushes WHERE account_id = $1)
          DELETE FROM envelopes WHERE sender_id = $1",
         account_id,
     )

@@ -4,9 +4,9 @@ use std::ops::ControlFlow::{self, Break, Continue};
 use std::sync::Arc;
 use std::time::Duration;
 
-use actix_ws::{AggregatedMessage, AggregatedMessageStream, Closed, ProtocolError, Session};
+use actix_ws::{AggregatedMessage, AggregatedMessageStream, ProtocolError, Session};
 use tokio::sync::{OwnedSemaphorePermit, Semaphore};
-use tokio::time::{Instant, MissedTickBehavior, interval_at, timeout};
+use tokio::time::{Instant, MissedTickBehavior, interval_at};
 
 use super::Delivery;
 use super::ack_writer::AckJob;
@@ -18,10 +18,10 @@ use super::mailbox::{Mailbox, MailboxOutput};
 use super::presence::PresenceJob;
 use super::send::{PendingSend, validate_send};
 use super::send_writer::SendJob;
+use super::websocket::finish_write;
 
 /// A socket that is silent for one whole interval is pinged, and closed after a second one.
 const IDLE_CHECK_INTERVAL: Duration = Duration::from_secs(45);
-const WRITE_TIMEOUT: Duration = Duration::from_secs(30);
 
 /// The socket is not read while its unanswered frames add up to the budget. Each counts as at least
 /// the minimum, which also bounds their number.
@@ -186,13 +186,5 @@ impl<'a> Connection<'a> {
         let cost = frame_bytes.clamp(MIN_FRAME_COST_BYTES, INBOUND_BUDGET_BYTES);
         let permit = self.inbound_budget.clone().acquire_many_owned(cost as u32);
         permit.await.expect("inbound_budget is never closed")
-    }
-}
-
-/// Ends the connection if the client is gone or has stopped reading.
-async fn finish_write(write: impl Future<Output = Result<(), Closed>>) -> Step {
-    match timeout(WRITE_TIMEOUT, write).await {
-        Ok(Ok(())) => Continue(()),
-        Ok(Err(Closed)) | Err(_) => Break(None),
     }
 }

@@ -88,6 +88,12 @@ fn apply_notice(delivery: &Delivery, notice: Notice) {
                 delivery.session_checks.submit_job(account_id, mailbox);
             }
         }
+        Notice::Push { session_ids, push } => {
+            delivery
+                .state
+                .push_sockets
+                .deliver_push(&session_ids, &push);
+        }
         Notice::Hint { account_ids, hint } => {
             let frame = ServerFrame::from(hint);
             for account_id in account_ids {
@@ -101,6 +107,7 @@ fn apply_notice(delivery: &Delivery, notice: Notice) {
 
 /// Assumes that every socket missed every kind of notice.
 fn recover_lost_notices(delivery: &Delivery) {
+    delivery.state.push_sockets.close_all_sockets();
     for mailbox in delivery.registry.list_mailboxes() {
         mailbox.mark_backlog();
         mailbox.push_frame(&ServerFrame::AccountChanged);

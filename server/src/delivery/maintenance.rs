@@ -53,7 +53,7 @@ async fn vacuum_queue_tables(pool: &PgPool) -> sqlx::Result<()> {
     let is_vacuum_due = sqlx::query_scalar!(
         r#"SELECT sum(pg_stat_get_dead_tuples(id)) > $1::bigint + sum(pg_stat_get_live_tuples(id)) / $2::bigint
                AS "is_vacuum_due!"
-           FROM unnest(ARRAY['envelopes', 'receipts']::regclass[]) AS id"#,
+           FROM unnest(ARRAY['envelopes', 'receipts', 'pending_pushes']::regclass[]) AS id"#,
         MIN_DEAD_ROW_COUNT,
         LIVE_ROWS_PER_DEAD_ROW,
     )
@@ -61,7 +61,7 @@ async fn vacuum_queue_tables(pool: &PgPool) -> sqlx::Result<()> {
     .await?;
     if is_vacuum_due {
         // SKIP_LOCKED leaves a table to the node that is already vacuuming it.
-        sqlx::raw_sql("VACUUM (SKIP_LOCKED) envelopes, receipts")
+        sqlx::raw_sql("VACUUM (SKIP_LOCKED) envelopes, receipts, pending_pushes")
             .execute(pool)
             .await?;
     }

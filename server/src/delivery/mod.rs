@@ -24,6 +24,7 @@ mod registry;
 mod send;
 mod send_writer;
 mod socket;
+mod websocket;
 mod window;
 
 use std::sync::Arc;
@@ -35,19 +36,20 @@ use tokio_util::task::TaskTracker;
 use uuid::Uuid;
 
 pub use cleanup::{delete_expired, purge_account, purge_device_keys};
-pub use frames::{ClientFrame, ServerFrame};
-pub use notices::{Hint, publish_hint, publish_sessions_changed};
+pub use frames::{ClientFrame, CloseReason, ServerFrame};
+pub use notices::{Hint, Notice, publish_hint, publish_notices, publish_sessions_changed};
 pub use pools::BATCH_SETTINGS;
 pub use presence::PRESENCE_DURATION;
 pub use send::derive_direct_conversation_id;
 pub use socket::open_socket;
+pub use websocket::{finish_write, read_first_frame};
 
+use crate::push;
 use crate::state::AppState;
 use ack_writer::{AckJob, AckWriter};
 use authenticator::{AuthenticationJob, Authenticator, SessionChecker};
 use backlog_reader::BacklogReader;
 use batch::{BatchQueue, BatchWorkers};
-use frames::CloseReason;
 use key_set_reporter::KeySetReporter;
 use mailbox::Mailbox;
 use presence::{PresenceJob, PresenceWriter};
@@ -141,6 +143,7 @@ impl Delivery {
 
     fn start_maintenance(&self, pool: PgPool) {
         self.spawn_until_shutdown(maintenance::run_vacuum(pool.clone()));
+        self.spawn_until_shutdown(push::run_dispatcher(pool.clone(), self.state.clone()));
         self.spawn_until_shutdown(maintenance::run_sweeps(pool, self.state.clock.clone()));
     }
 

@@ -6,6 +6,8 @@ use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use crate::push::Push;
+
 pub const NOTICE_CHANNEL: &str = "tacet_delivery";
 
 /// Keeps a payload below PostgreSQL's limit of 8,000 bytes, at 39 bytes per ID.
@@ -45,6 +47,10 @@ pub enum Notice {
     Hint {
         account_ids: Vec<Uuid>,
         hint: Hint,
+    },
+    Push {
+        session_ids: Vec<Uuid>,
+        push: Push,
     },
 }
 

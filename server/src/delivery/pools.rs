@@ -9,8 +9,8 @@ use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 pub const BATCH_APPLICATION_NAME: &str = "tacet-batch";
 const BACKGROUND_APPLICATION_NAME: &str = "tacet-background";
 
-/// The listener, the vacuum and the sweeps.
-const BACKGROUND_CONNECTION_COUNT: u32 = 3;
+/// The listener, the vacuum, the sweeps and the push dispatcher.
+const BACKGROUND_CONNECTION_COUNT: u32 = 4;
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
 
 /// A queue table swings between empty and huge faster than its statistics follow. These settings

@@ -43,9 +43,16 @@ impl BatchHandler for PresenceWriter {
             .iter()
             .map(|job| job.mailbox.identity.account_id)
             .collect();
+        // An app that is connected has fetched what a hint announces, so its push is obsolete.
         // Sorted, so that the batches of two nodes cannot deadlock.
         sqlx::query!(
-            "INSERT INTO presence (account_id, last_seen)
+            "WITH obsolete_pushes AS (
+                 DELETE FROM pending_pushes WHERE ctid = ANY (ARRAY(
+                     SELECT ctid FROM pending_pushes WHERE account_id = ANY ($1) AND is_hint
+                     FOR UPDATE SKIP LOCKED
+                 ))
+             )
+             INSERT INTO presence (account_id, last_seen)
              SELECT id, $2 FROM accounts WHERE id = ANY ($1) ORDER BY id
              ON CONFLICT (account_id) DO UPDATE SET last_seen = excluded.last_seen",
             &account_ids,

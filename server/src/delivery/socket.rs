@@ -1,13 +1,11 @@
 //! The `/socket` route, from the handshake through authentication to the close frame.
 
 use std::sync::Arc;
-use std::time::Duration;
 
 use actix_web::web::{Data, Payload};
-use actix_web::{HttpRequest, HttpResponse, get, rt};
-use actix_ws::{Message, MessageStream, Session};
+use actix_web::{HttpRequest, HttpResponse, get};
+use actix_ws::{MessageStream, Session};
 use tokio::sync::mpsc;
-use tokio::time::timeout;
 use uuid::Uuid;
 
 use super::Delivery;
@@ -15,12 +13,10 @@ use super::authenticator::AuthenticationJob;
 use super::connection::Connection;
 use super::frames::{ClientFrame, CloseReason};
 use super::mailbox::{Mailbox, SocketIdentity};
+use super::websocket::read_first_frame;
 use crate::error::{ApiError, ApiResult};
 use crate::sessions::hash_token;
 
-const AUTHENTICATION_TIMEOUT: Duration = Duration::from_secs(10);
-const CLOSE_TIMEOUT: Duration = Duration::from_secs(2);
-const MAX_AUTHENTICATION_FRAME_BYTES: usize = 4 * 1024;
 const MAX_FRAME_BYTES: usize = 16 * 1024 * 1024;
 
 /// Open the WebSocket.
@@ -40,25 +36,18 @@ pub async fn open_socket(
     body: Payload,
     delivery: Data<Delivery>,
 ) -> ApiResult<HttpResponse> {
-    let (response, session, stream) =
-        actix_ws::handle(&request, body).map_err(ApiError::invalid_request)?;
-    let task_token = delivery.socket_tasks.token();
-    rt::spawn(async move {
-        let close_reason = serve_socket(&delivery, session.clone(), stream).await;
-        // A client that has stopped reading never takes the close frame.
-        let _ = timeout(CLOSE_TIMEOUT, session.close(close_reason.map(Into::into))).await;
-        drop(task_token);
-    });
-    Ok(response)
+    delivery
+        .clone()
+        .spawn_socket(&request, body, async move |session, stream| {
+            serve_socket(&delivery, session, stream).await
+        })
 }
 
-/// Returns the close code to send, or `None` if the client closed the socket or stopped responding.
 async fn serve_socket(
     delivery: &Delivery,
     session: Session,
-    stream: MessageStream,
+    mut stream: MessageStream,
 ) -> Option<CloseReason> {
-    let mut stream = stream.max_frame_size(MAX_AUTHENTICATION_FRAME_BYTES);
     let authentication = delivery
         .shutdown
         .run_until_cancelled(authenticate_socket(delivery, &mut stream));
@@ -96,11 +85,7 @@ async fn authenticate_socket(
     delivery: &Delivery,
     stream: &mut MessageStream,
 ) -> Result<SocketIdentity, CloseReason> {
-    let Ok(Some(Ok(Message::Text(text)))) = timeout(AUTHENTICATION_TIMEOUT, stream.recv()).await
-    else {
-        return Err(CloseReason::ProtocolViolation);
-    };
-    let Ok(ClientFrame::Authenticate { token }) = serde_json::from_str(&text) else {
+    let ClientFrame::Authenticate { token } = read_first_frame(stream).await? else {
         return Err(CloseReason::ProtocolViolation);
     };
     let (reply, mut replies) = mpsc::channel(1);

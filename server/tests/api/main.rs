@@ -3,3 +3,4 @@
 mod delivery;
 mod health;
 mod helpers;
+mod push;

@@ -16,7 +16,19 @@ WITH acknowledged_envelopes AS MATERIALIZED (
 deleted_envelopes AS (
     DELETE FROM envelopes
     WHERE ctid = ANY (ARRAY(SELECT ctid FROM acknowledged_envelopes WHERE causes_receipt))
-    RETURNING sender_key_id, message_id
+    RETURNING sender_key_id, message_id, recipient_account_id
+),
+deleted_pushes AS (
+    DELETE FROM pending_pushes
+    WHERE ctid = ANY (ARRAY(
+        SELECT push.ctid
+        FROM deleted_envelopes
+        CROSS JOIN LATERAL (
+            SELECT ctid FROM pending_pushes
+            WHERE account_id = recipient_account_id AND subject_id = message_id
+            OFFSET 0
+        ) AS push
+    ))
 ),
 deleted_envelopes_without_receipt AS (
     DELETE FROM envelopes

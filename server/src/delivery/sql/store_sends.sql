@@ -80,6 +80,18 @@ stored_envelopes AS (
     ) AS envelope
     WHERE recipient_account_id IS NOT NULL
 ),
+queued_pushes AS (
+    INSERT INTO pending_pushes (created_at, account_id, subject_id, session_id, conversation_id)
+    SELECT $2, token.account_id, message_id, token.session_id, conversation_id
+    FROM checked_sends
+    CROSS JOIN LATERAL (
+        SELECT account_id, session_id FROM push_tokens
+        WHERE account_id = ANY (array_remove(recipient_account_ids, sender_id))
+        OFFSET 0
+    ) AS token
+    WHERE refusal IS NULL AND NOT is_silent
+    ON CONFLICT DO NOTHING
+),
 referenced_attachments AS (
     UPDATE attachments
     SET is_referenced = true

@@ -10,6 +10,7 @@ use crate::delivery::{self, Hint};
 use crate::device_keys::Profile;
 use crate::device_keys::store::get_profiles_by_id;
 use crate::error::{ApiError, ApiResult};
+use crate::push::store::queue_room_pushes;
 use crate::rooms::{RoomRole, membership};
 use crate::sessions::AuthenticatedSession;
 use crate::state::AppState;
@@ -105,8 +106,16 @@ pub async fn decide_join_requests(
         };
         delivery::publish_hint(&mut transaction, &[request.account_id], hint).await?;
     }
+    let account_ids: Vec<Uuid> = requests.iter().map(|request| request.account_id).collect();
+    queue_room_pushes(
+        &mut transaction,
+        &account_ids,
+        session.account_id,
+        room_id,
+        now,
+    )
+    .await?;
     if is_approved && !requests.is_empty() {
-        let account_ids: Vec<Uuid> = requests.iter().map(|request| request.account_id).collect();
         membership::add_members(&mut transaction, room_id, &account_ids, now).await?;
     }
     membership::notify_admins(&mut transaction, room_id).await?;

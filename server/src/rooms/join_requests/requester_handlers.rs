@@ -8,6 +8,7 @@ use uuid::Uuid;
 
 use super::{JoinRequest, JoinRequestStatus, REJECTION_COOLDOWN, attempts, store};
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::push::store::queue_room_pushes;
 use crate::rooms::code_phrase::CodePhrase;
 use crate::rooms::membership;
 use crate::rooms::store::{LockedRoom, get_role, lock_room};
@@ -60,6 +61,8 @@ pub async fn create_join_request(
         Some(request) if request.status == JoinRequestStatus::Pending => request,
         _ => {
             membership::notify_admins(&mut transaction, room_id).await?;
+            let admin_ids = membership::list_admin_ids(&mut transaction, room_id).await?;
+            queue_room_pushes(&mut transaction, &admin_ids, account_id, room_id, now).await?;
             store::replace_request(&mut transaction, room_id, account_id, now).await?
         }
     };

@@ -5,6 +5,7 @@ use std::sync::Arc;
 use actix_web::web::Data;
 use sqlx::{AssertSqlSafe, PgPool};
 use tacet_server::config::Config;
+use tacet_server::push::{PushGateway, SocketPushGateway};
 use tacet_server::startup::Application;
 use tacet_server::state::AppState;
 use tacet_server::{database, jobs};
@@ -34,6 +35,7 @@ pub struct TestApp {
     pub node: TestNode,
     pub attachment_directory: TempDir,
     config: Config,
+    push_gateway: Arc<dyn PushGateway>,
     _database: TestDatabase,
 }
 
@@ -44,6 +46,13 @@ impl TestApp {
 
     /// `variables` are configuration variables, as in the environment.
     pub async fn start_with(variables: &[(&str, &str)]) -> Self {
+        Self::start_with_push_gateway(variables, Arc::new(SocketPushGateway)).await
+    }
+
+    pub async fn start_with_push_gateway(
+        variables: &[(&str, &str)],
+        push_gateway: Arc<dyn PushGateway>,
+    ) -> Self {
         let database = TestDatabase::create().await;
         let attachment_directory = TempDir::new().unwrap();
         let mut values = HashMap::from(DEFAULT_VARIABLES);
@@ -56,7 +65,7 @@ impl TestApp {
         let config = Config::from_lookup(|name| values.get(name).map(ToString::to_string)).unwrap();
 
         let clock = Arc::new(ManualClock::new());
-        let node = TestNode::start(config.clone(), clock.clone()).await;
+        let node = TestNode::start(config.clone(), clock.clone(), push_gateway.clone()).await;
         Self {
             client: ApiClient::new(&node.url),
             pool: database::create_pool(&config.database, 3),
@@ -64,13 +73,19 @@ impl TestApp {
             node,
             attachment_directory,
             config,
+            push_gateway,
             _database: database,
         }
     }
 
     /// Starts another node with the same database, attachment directory and clock.
     pub async fn start_node(&self) -> TestNode {
-        TestNode::start(self.config.clone(), self.clock.clone()).await
+        TestNode::start(
+            self.config.clone(),
+            self.clock.clone(),
+            self.push_gateway.clone(),
+        )
+        .await
     }
 
     pub async fn sign_up(&self, username: &str) -> TestUser {
@@ -101,10 +116,16 @@ pub struct TestNode {
 }
 
 impl TestNode {
-    async fn start(config: Config, clock: Arc<ManualClock>) -> Self {
+    async fn start(
+        config: Config,
+        clock: Arc<ManualClock>,
+        push_gateway: Arc<dyn PushGateway>,
+    ) -> Self {
         let (node_sender, node_receiver) = oneshot::channel();
         let run_node = async move {
-            let application = Application::build(config, clock).await.unwrap();
+            let application = Application::build(config, clock, push_gateway)
+                .await
+                .unwrap();
             let shutdown = CancellationToken::new();
             let (exit_sender, exit_receiver) = oneshot::channel();
             let node = Self {

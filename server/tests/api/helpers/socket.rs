@@ -56,7 +56,11 @@ pub struct TestSocket(WebSocketStream<MaybeTlsStream<TcpStream>>);
 impl TestSocket {
     /// Completes the handshake only.
     pub async fn open(server_url: &str) -> Self {
-        let url = format!("{}/socket", server_url.replacen("http", "ws", 1));
+        Self::open_path(server_url, "/socket").await
+    }
+
+    pub async fn open_path(server_url: &str, path: &str) -> Self {
+        let url = format!("{}{path}", server_url.replacen("http", "ws", 1));
         Self(connect_async(url).await.unwrap().0)
     }
 
