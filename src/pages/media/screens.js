@@ -1,1 +1,14 @@
-export default [];
+import CameraScreen from './camera/CameraScreen';
+import AttachmentPreviewScreen from './preview/AttachmentPreviewScreen';
+import SharedMediaScreen from './shared/SharedMediaScreen';
+import MediaViewerScreen from './viewer/MediaViewerScreen';
+
+// The swipe-back gesture would compete with paging and with panning a zoomed photo.
+const MEDIA_OPTIONS = { animation: 'fade', gestureEnabled: false };
+
+export default [
+    { name: 'MediaViewer', component: MediaViewerScreen, options: MEDIA_OPTIONS },
+    { name: 'AttachmentPreview', component: AttachmentPreviewScreen, options: MEDIA_OPTIONS },
+    { name: 'Camera', component: CameraScreen, options: MEDIA_OPTIONS },
+    { name: 'SharedMedia', component: SharedMediaScreen },
+];

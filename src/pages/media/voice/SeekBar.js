@@ -1,0 +1,49 @@
+import { useRef, useState } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { formatDuration } from '~/global/formatting';
+import { MIN_TOUCH_SIZE } from '~/global/theme';
+import { resampleWaveform } from '~/services/attachments/voiceRecording';
+
+import Waveform, { BAR_PITCH } from './Waveform';
+
+const SEEK_STEP_MS = 5000;
+const SEEK_STEPS_MS = { increment: SEEK_STEP_MS, decrement: -SEEK_STEP_MS };
+const ACCESSIBILITY_ACTIONS = Object.keys(SEEK_STEPS_MS).map(name => ({ name }));
+
+/** A voice message's waveform. A tap seeks to that position; a drag is left to swipe-to-reply and scrolling. */
+export default function SeekBar({ content, player, palette, isDisabled, onLongPress, style, children }) {
+    const [width, setWidth] = useState(0);
+    const pressedX = useRef(0);
+    const durationMs = content.duration_ms ?? 0;
+    const levels = resampleWaveform(content.waveform?.length ? content.waveform : [0], Math.floor(width / BAR_PITCH));
+    const seekTo = positionMs => player.seekTo(Math.max(0, Math.min(durationMs, positionMs)));
+
+    return (
+        <Pressable
+            role="slider"
+            aria-label="Playback position"
+            aria-valuemin={0}
+            aria-valuemax={Math.round(durationMs / 1000)}
+            aria-valuenow={Math.round(Math.min(player.positionMs, durationMs) / 1000)}
+            aria-valuetext={`${formatDuration(player.positionMs / 1000)} of ${formatDuration(durationMs / 1000)}`}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={event => seekTo(player.positionMs + SEEK_STEPS_MS[event.nativeEvent.actionName])}
+            disabled={isDisabled}
+            onLayout={event => setWidth(event.nativeEvent.layout.width)}
+            onPressIn={event => {
+                pressedX.current = event.nativeEvent.locationX ?? 0;
+            }}
+            onPress={() => seekTo((durationMs * pressedX.current) / width)}
+            onLongPress={onLongPress}
+            style={[styles.seekBar, style]}
+        >
+            <Waveform levels={levels} playedFraction={player.positionMs / durationMs} palette={palette} />
+            {children}
+        </Pressable>
+    );
+}
+
+const styles = StyleSheet.create({
+    seekBar: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+});
