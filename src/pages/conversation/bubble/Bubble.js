@@ -2,11 +2,13 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '~/components/ThemeProvider';
 import { RADIUS } from '~/global/theme';
+import AttachmentContent from '~/pages/media/AttachmentContent';
 
 import { getMessageText, hasContent } from '../messageRules';
 import BubbleHeader from './BubbleHeader';
 import { BUBBLE_PADDING_X, BUBBLE_PADDING_Y, getBubbleColors, LONG_PRESS_DELAY_MS } from './bubbleStyle';
 import LargeEmoji from './LargeEmoji';
+import MessageFooter from './MessageFooter';
 import MessageText from './MessageText';
 import PlaceholderText from './PlaceholderText';
 import { isShortEmojiText } from './textAnalysis';
@@ -48,6 +50,23 @@ export default function Bubble({ message, hasSenderName, isFirstInGroup, isLastI
         >
             <View style={isVisualMedia && styles.mediaColumn}>
                 {hasHeader && <BubbleHeader message={message} hasSenderName={hasSenderName} onOpenMenu={onOpenMenu} />}
+                {type === 'attachment' && (
+                    <View style={hasHeader && isVisualMedia && styles.mediaUnderHeader}>
+                        <AttachmentContent
+                            message={message}
+                            footer={
+                                text ? null : (
+                                    <MessageFooter
+                                        message={message}
+                                        color={isVisualMedia ? 'onMedia' : undefined}
+                                        onOpenMenu={onOpenMenu}
+                                    />
+                                )
+                            }
+                            onLongPress={onOpenMenu}
+                        />
+                    </View>
+                )}
                 {isLargeEmoji && <LargeEmoji message={message} onOpenMenu={onOpenMenu} />}
                 {!isLargeEmoji && (text !== '' || !hasContent(message)) && (
                     <View style={[styles.body, hasHeader && type !== 'attachment' && styles.bodyUnderHeader]}>

@@ -5,6 +5,9 @@ import { useSelector } from 'react-redux';
 import IconButton from '~/components/IconButton';
 import { showErrorToast } from '~/components/toast';
 import { SPACING } from '~/global/theme';
+import AttachButton from '~/pages/media/AttachButton';
+import DraftAttachmentsBar from '~/pages/media/DraftAttachmentsBar';
+import VoiceRecorder from '~/pages/media/VoiceRecorder';
 import { useAdapters, useMessenger } from '~/store/hooks';
 import { selectConversation } from '~/store/reducers/conversations';
 
@@ -38,16 +41,18 @@ export default function Composer({ inputRef }) {
 
     return (
         <View>
+            <DraftAttachmentsBar conversationId={conversationId} />
             {replyTo && <ReplyBar messageKey={replyTo} />}
             <LengthCounter limit={limit} />
             <View style={styles.row}>
                 {!isRecording && (
                     <>
+                        <AttachButton conversationId={conversationId} />
                         <MessageInput ref={inputRef} value={text} onChangeText={setText} />
                     </>
                 )}
                 {limit.isEmpty ? (
-                    null
+                    <VoiceRecorder conversationId={conversationId} onActiveChange={setIsRecording} />
                 ) : (
                     <IconButton
                         icon="arrow-up"

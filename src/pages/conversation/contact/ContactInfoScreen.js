@@ -11,6 +11,7 @@ import Screen from '~/components/Screen';
 import { showErrorToast } from '~/components/toast';
 import { getConversationName } from '~/global/formatting';
 import { SPACING } from '~/global/theme';
+import SharedMediaRow from '~/pages/media/SharedMediaRow';
 import { useMessenger } from '~/store/hooks';
 
 import { useContact } from '../hooks/useContact';
@@ -84,6 +85,7 @@ export default function ContactInfoScreen({ route }) {
                     onSwitchChange={isMuted => conversations.update(conversationId, { isMuted }).catch(showErrorToast)}
                 />
                 <TimerRow conversationId={conversationId} isReadOnly={contact?.isBlocked} />
+                <SharedMediaRow conversationId={conversationId} />
             </ListSection>
             <ListSection>
                 {hasAccount && contact.isBlocked && (
