@@ -48,7 +48,8 @@ async function runDevelopmentProcesses() {
     const stopRequested = Promise.race(STOP_SIGNALS.map(signal => once(process, signal)));
     await publishTestLogins({ databaseUrl, serverUrl });
     const metro = await startMetro({ port: options.metroPort, serverUrl, isOnLan: options.isOnLan });
-    console.log(formatInstructions({ serverUrl, previewUrl: metro.url, ...options }));
+    // Metro answers `/` with the manifest for phones.
+    console.log(formatInstructions({ serverUrl, previewUrl: `${metro.url}/index.html`, ...options }));
 
     const exitCode = await Promise.race([
         stopRequested.then(() => 0),

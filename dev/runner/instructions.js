@@ -22,10 +22,10 @@ export function formatInstructions({ serverUrl, previewUrl, ...phoneOptions }) {
     const formatSection = (title, lines) => [title, ...lines.map(line => `  ${line}`)].join('\n');
     const sections = [
         `Tacet is running. The server is at ${serverUrl}.`,
-        formatSection('Browser preview (each ?device=NAME is a separate device):', [`${previewUrl}/?device=first`]),
+        formatSection('Browser preview (each ?device=NAME is a separate device):', [`${previewUrl}?device=first`]),
         formatSection(
             `Test logins with some history (password: ${TEST_LOGIN_PASSWORD}):`,
-            TEST_LOGIN_USERNAMES.map(username => `${previewUrl}/?device=${username}`),
+            TEST_LOGIN_USERNAMES.map(username => `${previewUrl}?device=${username}`),
         ),
         formatSection('Phone (needs a development build, see docs/phone-build.md):', listPhoneSteps(phoneOptions)),
         'Press Ctrl-C to stop.',
