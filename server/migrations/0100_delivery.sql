@@ -28,7 +28,10 @@ CREATE TABLE envelopes (
 -- Ciphertext does not compress.
 ALTER TABLE envelopes ALTER COLUMN ciphertext SET STORAGE EXTERNAL;
 
-CREATE INDEX envelopes_by_sender ON envelopes (sender_id, recipient_key_id);
+-- The predicate is always true, but only a query that filters by sender can prove it. Without it,
+-- the planner picks this index for a lookup by recipient key whenever the table is empty.
+CREATE INDEX envelopes_by_sender ON envelopes (sender_id, recipient_key_id)
+    WHERE sender_id IS NOT NULL;
 
 CREATE TABLE receipts (
     created_at timestamptz NOT NULL DEFAULT now(),
@@ -41,6 +44,8 @@ CREATE TABLE receipts (
 CREATE TABLE full_queues (
     sender_id uuid NOT NULL,
     recipient_key_id uuid NOT NULL,
+    -- The envelope whose deletion brings the queue below the limit again.
+    boundary_sequence bigint NOT NULL,
     PRIMARY KEY (sender_id, recipient_key_id)
 );
 

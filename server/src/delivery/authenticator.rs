@@ -33,15 +33,16 @@ impl BatchHandler for Authenticator {
     ) -> sqlx::Result<()> {
         let token_hashes: Vec<Vec<u8>> = jobs.iter().map(|job| job.token_hash.clone()).collect();
         let rows = sqlx::query!(
-            r#"SELECT request.index AS "request_index!", session.id, session.account_id,
+            r#"SELECT request.index AS "request_index!", session.id, key.account_id,
                    session.device_key_id, clock_timestamp() AS "opened_at!"
                FROM unnest($1::bytea[]) WITH ORDINALITY AS request (token_hash, index)
                CROSS JOIN LATERAL (
-                   SELECT sessions.id, account_id, device_key_id
-                   FROM sessions JOIN device_keys ON device_keys.id = device_key_id
-                   WHERE token_hash = request.token_hash AND NOT revoked
-                   OFFSET 0
-               ) AS session"#,
+                   SELECT id, device_key_id FROM sessions WHERE token_hash = request.token_hash OFFSET 0
+               ) AS session
+               CROSS JOIN LATERAL (
+                   SELECT account_id, revoked FROM device_keys WHERE id = session.device_key_id OFFSET 0
+               ) AS key
+               WHERE NOT key.revoked"#,
             &token_hashes,
         )
         .fetch_all(connection)
@@ -95,8 +96,7 @@ impl BatchHandler for SessionChecker {
         let rows = sqlx::query!(
             r#"SELECT
                    EXISTS (SELECT FROM sessions WHERE id = session_id OFFSET 0) AS "has_session!",
-                   EXISTS (SELECT FROM device_keys WHERE id = key_id AND NOT revoked OFFSET 0)
-                       AS "has_active_key!"
+                   (SELECT revoked FROM device_keys WHERE id = key_id) IS FALSE AS "has_active_key!"
                FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS socket (session_id, key_id, index)
                ORDER BY index"#,
             &session_ids,

@@ -1,5 +1,6 @@
 //! An authenticated socket: passes its frames to the batch workers, and writes out its mailbox.
 
+use std::io::ErrorKind;
 use std::ops::ControlFlow::{self, Break, Continue};
 use std::sync::Arc;
 use std::time::Duration;
@@ -105,6 +106,9 @@ impl<'a> Connection<'a> {
             }
             Some(Ok(AggregatedMessage::Pong(_))) => Continue(()),
             Some(Ok(AggregatedMessage::Close(_))) | None => Break(None),
+            // actix-ws reports a dropped connection ahead of the frames that it has already read.
+            // Those frames follow, and then `None`.
+            Some(Err(ProtocolError::Io(error))) if error.kind() == ErrorKind::Other => Continue(()),
             Some(Ok(AggregatedMessage::Binary(_)) | Err(_)) => {
                 Break(Some(CloseReason::ProtocolViolation))
             }

@@ -43,8 +43,12 @@ impl BatchHandler for QueueCounter {
             .map(|sample| (sample.sender_id, sample.recipient_key_id))
             .unzip();
         sqlx::query!(
-            "INSERT INTO full_queues (sender_id, recipient_key_id)
-             SELECT sender_id, key_id
+            "INSERT INTO full_queues (sender_id, recipient_key_id, boundary_sequence)
+             SELECT sender_id, key_id, (
+                 SELECT sequence FROM envelopes
+                 WHERE sender_id = queue.sender_id AND recipient_key_id = queue.key_id
+                 ORDER BY sequence DESC OFFSET $3::bigint - 1 LIMIT 1
+             )
              FROM (
                  SELECT DISTINCT * FROM unnest($1::uuid[], $2::uuid[]) AS sample (sender_id, key_id)
                  ORDER BY sender_id, key_id OFFSET 0
@@ -68,16 +72,15 @@ impl BatchHandler for QueueCounter {
     fn fail_job(&self, _sample: &QueueSample) {}
 }
 
-/// Removes the marks of the queues that are below the limit again.
+/// Removes the marks of the queues that are below the limit again, at one index probe per mark.
 pub async fn unmark_drained_queues(pool: &PgPool) -> sqlx::Result<()> {
     sqlx::query!(
         "DELETE FROM full_queues AS queue
          WHERE NOT EXISTS (
              SELECT FROM envelopes
-             WHERE sender_id = queue.sender_id AND recipient_key_id = queue.recipient_key_id
-             OFFSET $1::bigint - 1
+             WHERE recipient_key_id = queue.recipient_key_id AND sequence = queue.boundary_sequence
+             OFFSET 0
          )",
-        MAX_PENDING_ENVELOPE_COUNT,
     )
     .execute(pool)
     .await?;

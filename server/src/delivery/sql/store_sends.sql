@@ -9,9 +9,8 @@ WITH checked_sends AS MATERIALIZED (
         CASE
             WHEN key_set.has_sending_key IS NOT TRUE THEN
                 CASE
-                    WHEN EXISTS (
-                        SELECT FROM device_keys WHERE id = send.sender_key_id AND NOT revoked OFFSET 0
-                    ) THEN 'not_a_member'
+                    WHEN (SELECT NOT revoked FROM device_keys WHERE id = send.sender_key_id)
+                        THEN 'not_a_member'
                     ELSE 'sender_revoked'
                 END
             WHEN send.peer_account_id IS NOT NULL AND key_set.is_every_queue_full IS NULL
@@ -52,14 +51,16 @@ WITH checked_sends AS MATERIALIZED (
                     WHERE sender_id = send.sender_id AND recipient_key_id = key.id
                     OFFSET 0
                 ) AS is_full
-            FROM device_keys AS key
-            WHERE NOT key.revoked AND key.account_id = ANY (
-                CASE
+            FROM (
+                SELECT id, account_id
+                FROM device_keys
+                WHERE NOT revoked AND account_id = ANY (CASE
                     WHEN send.peer_account_id IS NOT NULL
                         THEN ARRAY[send.sender_id, send.peer_account_id]
                     ELSE ARRAY(SELECT account_id FROM room_members WHERE room_id = send.conversation_id)
-                END
-            )
+                END)
+                OFFSET 0
+            ) AS key
             ORDER BY key.id
         ) AS member_keys
     ) AS key_set
