@@ -71,9 +71,13 @@ export function createOutbox({ adapters: { clock }, events, localStore, connecti
         }
     }
 
+    async function isEmpty() {
+        return (await queue.listConversationIds()).length === 0;
+    }
+
     async function isFlushing() {
         if (connection.getState() === 'connecting') {
-            return (await queue.listConversationIds()).length > 0;
+            return !(await isEmpty());
         }
         return connection.getState() === 'online' && [...sendTasks.values()].some(task => task.isRunning());
     }
@@ -109,6 +113,7 @@ export function createOutbox({ adapters: { clock }, events, localStore, connecti
             });
         },
 
+        isEmpty,
         getMaxTextBytes: payloadSender.getMaxTextBytes,
 
         async start() {

@@ -23,7 +23,7 @@ describe('notices', () => {
     test('a member added directly in the database is announced before anything is sealed to them', async () => {
         const { roomId, admin } = await fixture.createRoom();
         const eve = await fixture.createDevice();
-        const sql = "INSERT INTO room_members (room_id, account_id, role) VALUES ($1, $2, 'member')";
+        const sql = "INSERT INTO room_members (room_id, account_id, role, joined_at) VALUES ($1, $2, 'member', now())";
         await fixture.server.query(sql, [roomId, eve.accountId]);
 
         await admin.sendText(roomId, 'hello');
