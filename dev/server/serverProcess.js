@@ -23,12 +23,13 @@ export function getServerBinary() {
  * Starts the server and resolves once it listens.
  *
  * @param {object} options
+ * @param {string} [options.binary] Defaults to the real server.
  * @param {Record<string, string>} options.environment Added to this process's environment.
  * @param {(text: string) => void} [options.onOutput] Receives stdout and stderr.
  * @returns {Promise<{url: string, pid: number, exited: Promise<unknown>, stop: (signal?: string) => Promise<void>}>}
  */
-export async function startServerProcess({ environment, onOutput }) {
-    const child = spawn(getServerBinary(), [], {
+export async function startServerProcess({ binary = getServerBinary(), environment, onOutput }) {
+    const child = spawn(binary, [], {
         env: { ...process.env, ...environment },
         stdio: ['ignore', 'pipe', 'pipe'],
     });

@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { notifyManager } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import EventEmitter from 'eventemitter3';
 
@@ -15,6 +16,9 @@ export const TEST_IDENTITY = {
     username: 'river_owl',
     serverUrl: 'https://chat.example.org',
 };
+
+// The default, a zero timeout, would deliver results after the `act` that caused them.
+notifyManager.setScheduler(callback => Promise.resolve().then(callback));
 
 const Stack = createStackNavigator();
 

@@ -1,3 +1,4 @@
+export * from './accountActions';
 export { expect } from '@playwright/test';
 export * from './actions';
 export { test } from './fixtures';

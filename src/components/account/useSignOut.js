@@ -9,7 +9,7 @@ export function useSignOut() {
     const { account } = useServices();
 
     return useMutation({
-        mutationFn: account.signOut,
+        mutationFn: options => account.signOut(options),
         onSuccess({ isServerNotified }, { shouldErase }) {
             if (shouldErase && !isServerNotified) {
                 showToast('Erased. The server still lists this device: remove it when you next sign in.');

@@ -17,7 +17,7 @@ import { useServerUrl } from './useServerUrl';
 const SIGN_OUT_NOTICES = {
     unauthorized: {
         title: 'You’ve been signed out',
-        text: 'Your password may have been changed on another device. Your chats are still here.',
+        text: 'Your password may have changed, or this device was removed. Your chats are still here.',
     },
     revoked: {
         title: 'This device was removed',
