@@ -1,7 +1,6 @@
 import { connectionChanged, sessionChanged } from './reducers/session';
 import { settingsChanged } from './reducers/settings';
 import { subscribeToConversations } from './subscriptions/conversations';
-import { subscribeToRooms } from './subscriptions/rooms';
 import { subscribeToTimeline } from './subscriptions/timeline';
 import { subscribeToTransfers } from './subscriptions/transfers';
 
@@ -15,7 +14,6 @@ function subscribeToConnection({ connection, events }, { dispatch }) {
 const MESSENGER_SUBSCRIPTIONS = [
     subscribeToConnection,
     subscribeToConversations,
-    subscribeToRooms,
     subscribeToTimeline,
     subscribeToTransfers,
 ];

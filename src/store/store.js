@@ -1,21 +1,13 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import conversationsSlice from './reducers/conversations';
-import roomsSlice from './reducers/rooms';
 import sessionSlice from './reducers/session';
 import settingsSlice from './reducers/settings';
 import timelineSlice from './reducers/timeline';
 import transfersSlice from './reducers/transfers';
 
 const reducePublicState = combineSlices(sessionSlice, settingsSlice);
-const reduceAllState = combineSlices(
-    sessionSlice,
-    settingsSlice,
-    conversationsSlice,
-    roomsSlice,
-    timelineSlice,
-    transfersSlice,
-);
+const reduceAllState = combineSlices(sessionSlice, settingsSlice, conversationsSlice, timelineSlice, transfersSlice);
 const INITIAL_STATE = reduceAllState(undefined, { type: 'store/initialized' });
 
 /**

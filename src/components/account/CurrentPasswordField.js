@@ -1,5 +1,5 @@
+import { useFieldRefusal } from '../Form';
 import PasswordField from '../PasswordField';
-import { useFieldRefusal } from './AccountForm';
 import { useSubmitOnReturn } from './useSubmitOnReturn';
 
 /** Asks for an existing password. Return submits the form, unless `nextFieldRef` is given. */

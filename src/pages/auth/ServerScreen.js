@@ -1,8 +1,8 @@
 import { useFormikContext } from 'formik';
 
-import AccountForm, { useFieldRefusal } from '~/components/account/AccountForm';
 import { useSubmitOnReturn } from '~/components/account/useSubmitOnReturn';
 import AppButton from '~/components/AppButton';
+import Form, { useFieldRefusal } from '~/components/Form';
 import FormField from '~/components/FormField';
 import { formatServerName } from '~/global/serverName';
 import { normalizeServerUrl, validateServerUrl } from '~/global/validation';
@@ -56,7 +56,7 @@ export default function ServerScreen({ navigation, route }) {
     }
 
     return (
-        <AccountForm
+        <Form
             title="Choose a server"
             description="Anyone can run a Tacet server. It passes your messages on and can’t read them."
             initialValues={{ address: formatServerName(address ?? serverUrl ?? '') }}
@@ -66,6 +66,6 @@ export default function ServerScreen({ navigation, route }) {
             submitLabel="Use this server"
         >
             <ServerFields />
-        </AccountForm>
+        </Form>
     );
 }

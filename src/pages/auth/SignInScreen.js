@@ -2,9 +2,9 @@ import { useRef, useState } from 'react';
 import { usePreventRemove } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
-import AccountForm from '~/components/account/AccountForm';
 import CurrentPasswordField from '~/components/account/CurrentPasswordField';
 import Banner from '~/components/Banner';
+import Form from '~/components/Form';
 import { formatServerName } from '~/global/serverName';
 import { validateCurrentPassword, validateUsername } from '~/global/validation';
 import { useServices } from '~/store/hooks';
@@ -54,7 +54,7 @@ export default function SignInScreen() {
         );
     }
     return (
-        <AccountForm
+        <Form
             title="Welcome back"
             description={`Sign in to your account on ${formatServerName(serverUrl)}.`}
             initialValues={credentials}
@@ -66,6 +66,6 @@ export default function SignInScreen() {
             {signOutReason && <Banner tone="warning" {...SIGN_OUT_NOTICES[signOutReason]} />}
             <UsernameField nextFieldRef={passwordFieldRef} />
             <CurrentPasswordField ref={passwordFieldRef} />
-        </AccountForm>
+        </Form>
     );
 }

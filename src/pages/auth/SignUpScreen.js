@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { useFormikContext } from 'formik';
 
-import AccountForm, { useFieldRefusal } from '~/components/account/AccountForm';
 import NewPasswordFields, { validateNewPasswordFields } from '~/components/account/NewPasswordFields';
 import Banner from '~/components/Banner';
+import Form, { useFieldRefusal } from '~/components/Form';
 import { getErrorMessage } from '~/global/errors';
 import { USERNAME_MAX_LENGTH, USERNAME_MIN_LENGTH } from '~/global/limits';
 import { validateUsername } from '~/global/validation';
@@ -52,7 +52,7 @@ export default function SignUpScreen() {
     const { account } = useServices();
 
     return (
-        <AccountForm
+        <Form
             title="Create your account"
             description="People find you only by your exact username."
             initialValues={{ username: '', password: '', repeatedPassword: '' }}
@@ -62,6 +62,6 @@ export default function SignUpScreen() {
             submitLabel="Create account"
         >
             <SignUpFields />
-        </AccountForm>
+        </Form>
     );
 }

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import AccountForm from '~/components/account/AccountForm';
+import Form from '~/components/Form';
 import FormField from '~/components/FormField';
 import { validateCodePhrase, validateRoomName } from '~/global/validation';
 import { useMessenger } from '~/store/hooks';
@@ -20,7 +20,7 @@ export default function CreateRoomScreen({ navigation }) {
     }
 
     return (
-        <AccountForm
+        <Form
             title="Create room"
             description="Nobody gets in until an admin approves them. You’ll be the first admin."
             initialValues={{ name: '', codePhrase: '' }}
@@ -43,6 +43,6 @@ export default function CreateRoomScreen({ navigation }) {
                 label="Code phrase (optional)"
                 hint="People have to enter it before they can ask to join."
             />
-        </AccountForm>
+        </Form>
     );
 }

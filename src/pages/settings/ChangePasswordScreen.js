@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { useSelector } from 'react-redux';
 
-import AccountForm from '~/components/account/AccountForm';
 import CurrentPasswordField from '~/components/account/CurrentPasswordField';
 import NewPasswordFields, { validateNewPasswordFields } from '~/components/account/NewPasswordFields';
+import Form from '~/components/Form';
 import { showToast } from '~/components/toast';
 import { validateCurrentPassword } from '~/global/validation';
 import { useServices } from '~/store/hooks';
@@ -27,7 +27,7 @@ export default function ChangePasswordScreen({ navigation }) {
     }
 
     return (
-        <AccountForm
+        <Form
             title="Change password"
             description="Your other devices will be signed out. They keep their chats."
             initialValues={{ currentPassword: '', password: '', repeatedPassword: '' }}
@@ -43,6 +43,6 @@ export default function ChangePasswordScreen({ navigation }) {
                 repeatLabel="Repeat new password"
                 username={username}
             />
-        </AccountForm>
+        </Form>
     );
 }

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import AccountForm from '~/components/account/AccountForm';
 import CurrentPasswordField from '~/components/account/CurrentPasswordField';
 import PointList from '~/components/account/PointList';
 import ConfirmDialog from '~/components/ConfirmDialog';
+import Form from '~/components/Form';
 import { showToast } from '~/components/toast';
 import { SPACING } from '~/global/theme';
 import { validateCurrentPassword } from '~/global/validation';
@@ -53,7 +53,7 @@ export default function DeleteAccountScreen() {
     }
 
     return (
-        <AccountForm
+        <Form
             title="Delete account"
             initialValues={{ password: '' }}
             validate={({ password }) => ({ password: validateCurrentPassword(password) })}
@@ -75,7 +75,7 @@ export default function DeleteAccountScreen() {
                 onConfirm={() => confirmation?.resolve(true)}
                 onDismiss={() => confirmation?.resolve(false)}
             />
-        </AccountForm>
+        </Form>
     );
 }
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useMutation } from '@tanstack/react-query';
 
-import AccountForm from '~/components/account/AccountForm';
+import Form from '~/components/Form';
 import ListRow from '~/components/ListRow';
 import ListSection from '~/components/ListSection';
 import { showErrorToast, showToast } from '~/components/toast';
@@ -25,7 +25,7 @@ export default function CodePhraseScreen({ navigation, route }) {
     const removal = useMutation({ mutationFn: () => saveCodePhrase(null), onError: showErrorToast });
 
     return (
-        <AccountForm
+        <Form
             title="Code phrase"
             description="People have to enter it before they can ask to join. Current members aren’t affected."
             initialValues={{ codePhrase: '' }}
@@ -46,7 +46,7 @@ export default function CodePhraseScreen({ navigation, route }) {
                     />
                 </ListSection>
             )}
-        </AccountForm>
+        </Form>
     );
 }
 

@@ -3,9 +3,9 @@ import { Formik, useFormikContext } from 'formik';
 import { getErrorMessage } from '~/global/errors';
 import { useAdapters } from '~/store/hooks';
 
-import AppButton from '../AppButton';
-import Banner from '../Banner';
-import FormScreen from '../FormScreen';
+import AppButton from './AppButton';
+import Banner from './Banner';
+import FormScreen from './FormScreen';
 
 /** The refusal that belongs at field `name`, for as long as that field holds the refused value. */
 export function useFieldRefusal(name) {
@@ -36,7 +36,7 @@ function FormFooter({ submitLabel, isDestructive }) {
  * @param {object} props
  * @param {(values: object) => Record<string, string | undefined>} props.validate
  */
-export default function AccountForm({
+export default function Form({
     title,
     description,
     initialValues,
