@@ -42,6 +42,7 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+    globalSetup: '<rootDir>/dev/testing/jest/createTemporaryDirectory.js',
     testTimeout: 60_000,
     projects: [
         {

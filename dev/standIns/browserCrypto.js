@@ -1,7 +1,7 @@
-import { gcm } from '@noble/ciphers/aes';
-import { hmac } from '@noble/hashes/hmac';
-import { scryptAsync } from '@noble/hashes/scrypt';
-import { sha256 } from '@noble/hashes/sha2';
+import { gcm } from '@noble/ciphers/aes.js';
+import { hmac } from '@noble/hashes/hmac.js';
+import { scryptAsync } from '@noble/hashes/scrypt.js';
+import { sha256 } from '@noble/hashes/sha2.js';
 // The trailing slash selects the npm package instead of Node's module.
 import { Buffer } from 'buffer/';
 
