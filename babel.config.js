@@ -1,6 +1,5 @@
-const path = require('node:path');
-
 module.exports = {
     presets: ['babel-preset-expo'],
-    plugins: [['module-resolver', { alias: { '~': path.join(__dirname, 'src') } }]],
+    // A relative alias yields relative imports. An absolute one would enter Metro's cache, which checkouts share.
+    plugins: [['module-resolver', { cwd: __dirname, alias: { '~': './src' } }]],
 };
