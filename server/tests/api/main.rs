@@ -1,6 +1,11 @@
 //! Integration tests: real HTTP and WebSocket calls, with a fresh PostgreSQL database per test.
 
+mod accounts;
+mod attachments;
+mod authorization;
 mod delivery;
-mod health;
 mod helpers;
+mod openapi;
+mod operations;
 mod push;
+mod rooms;

@@ -36,7 +36,7 @@ pub struct TestApp {
     pub attachment_directory: TempDir,
     config: Config,
     push_gateway: Arc<dyn PushGateway>,
-    _database: TestDatabase,
+    pub database: TestDatabase,
 }
 
 impl TestApp {
@@ -74,7 +74,7 @@ impl TestApp {
             attachment_directory,
             config,
             push_gateway,
-            _database: database,
+            database,
         }
     }
 
@@ -96,6 +96,26 @@ impl TestApp {
         jobs::run_sweeps(&self.pool, &self.node.state)
             .await
             .unwrap();
+    }
+
+    /// Returns every row of every table, one per line, after its table's name.
+    pub async fn dump_tables(&self) -> String {
+        let table_names: Vec<String> = sqlx::query_scalar(
+            "SELECT tablename::text FROM pg_tables WHERE schemaname = 'public' ORDER BY 1",
+        )
+        .fetch_all(&self.pool)
+        .await
+        .unwrap();
+        let mut lines: Vec<String> = Vec::new();
+        for name in table_names {
+            let query = format!("SELECT '{name} ' || to_json({name}) FROM {name} ORDER BY 1");
+            let rows: Vec<String> = sqlx::query_scalar(AssertSqlSafe(query))
+                .fetch_all(&self.pool)
+                .await
+                .unwrap();
+            lines.extend(rows);
+        }
+        lines.join("\n")
     }
 
     pub async fn count_rows(&self, table_name: &str) -> i64 {

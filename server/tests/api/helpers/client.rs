@@ -21,6 +21,12 @@ pub fn generate_registration(username: &str) -> Value {
     })
 }
 
+/// Returns a JSON array of the field `field_name` of each object in `array`.
+pub fn collect_field(array: &Value, field_name: &str) -> Value {
+    let objects = array.as_array().unwrap().iter();
+    objects.map(|object| object[field_name].clone()).collect()
+}
+
 #[derive(Clone)]
 pub struct ApiClient {
     pub url: String,

@@ -1,14 +1,19 @@
 mod app;
+mod attachment;
 mod client;
 mod clock;
 mod database;
+mod room;
 mod socket;
 
 use std::time::Duration;
 
 pub use app::{TestApp, TestNode};
-pub use client::{ApiClient, ApiResponse, PASSWORD, TestUser, generate_registration};
+pub use client::{
+    ApiClient, ApiResponse, PASSWORD, TestUser, collect_field, generate_registration,
+};
 pub use database::TestDatabase;
+pub use room::TestRoom;
 pub use socket::{TestSocket, build_direct_send, build_room_send};
 
 pub const WAIT_TIMEOUT: Duration = Duration::from_secs(20);

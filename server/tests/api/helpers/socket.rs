@@ -1,12 +1,17 @@
+use std::sync::Arc;
+
 use base64::Engine;
 use base64::prelude::BASE64_STANDARD;
 use futures_util::{SinkExt, StreamExt};
+use rustls::ClientConfig;
 use serde_json::{Value, json};
 use tacet_server::delivery::derive_direct_conversation_id;
 use tokio::net::TcpStream;
 use tokio::time::timeout;
 use tokio_tungstenite::tungstenite::Message;
-use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
+use tokio_tungstenite::{
+    Connector, MaybeTlsStream, WebSocketStream, connect_async, connect_async_tls_with_config,
+};
 use uuid::Uuid;
 
 use super::{TestNode, TestUser, WAIT_TIMEOUT};
@@ -65,12 +70,23 @@ impl TestSocket {
     }
 
     async fn authenticate(server_url: &str, token: &str) -> Self {
-        let mut socket = Self::open(server_url).await;
-        socket
-            .send_frame(&json!({ "type": "authenticate", "token": token }))
+        Self::open(server_url).await.exchange_token(token).await
+    }
+
+    pub async fn connect_with_tls(user: &TestUser, config: Arc<ClientConfig>) -> Self {
+        let url = format!("{}/socket", user.url.replacen("https", "wss", 1));
+        let connector = Some(Connector::Rustls(config));
+        let (stream, _) = connect_async_tls_with_config(url, None, false, connector)
+            .await
+            .unwrap();
+        Self(stream).exchange_token(&user.token).await
+    }
+
+    async fn exchange_token(mut self, token: &str) -> Self {
+        self.send_frame(&json!({ "type": "authenticate", "token": token }))
             .await;
-        socket.expect_frame("authenticated").await;
-        socket
+        self.expect_frame("authenticated").await;
+        self
     }
 
     /// Ignores a write error: the server may close the socket first, and the next read reports that.

@@ -1,0 +1,6 @@
+mod executable;
+mod health;
+mod http;
+mod metrics;
+mod rate_limits;
+mod tls;
