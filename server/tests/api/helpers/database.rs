@@ -16,7 +16,7 @@ static DATABASE_PERMITS: Semaphore = Semaphore::const_new(3);
 pub struct TestDatabase {
     pub url: String,
     name: String,
-    _permit: SemaphorePermit<'static>,
+    permit: Option<SemaphorePermit<'static>>,
 }
 
 impl TestDatabase {
@@ -27,13 +27,15 @@ impl TestDatabase {
         Self {
             url: build_database_url(&name),
             name,
-            _permit: permit,
+            permit: Some(permit),
         }
     }
 }
 
 impl Drop for TestDatabase {
     fn drop(&mut self) {
+        // FORCE ends the connections at once; the next test need not wait for the checkpoint.
+        drop(self.permit.take());
         let statement = format!("DROP DATABASE {} WITH (FORCE)", self.name);
         // `drop` cannot await, and the test's own runtime cannot be blocked on.
         let thread = std::thread::spawn(|| {
