@@ -81,6 +81,6 @@ export async function goBack(device) {
     await getButton(device, 'Back').last().click();
 }
 
-export async function longPress(locator) {
-    await locator.click({ delay: 800 });
+export async function longPress(locator, clickOptions) {
+    await locator.click({ delay: 800, ...clickOptions });
 }

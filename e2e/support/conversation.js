@@ -15,7 +15,8 @@ export function getStatus(device, text, status) {
 }
 
 export async function openMessageMenu(device, text) {
-    await longPress(getMessage(device, text).getByTestId('bubble'));
+    // In the bubble's padding: the browser preview has no long press on a link.
+    await longPress(getMessage(device, text).getByTestId('bubble'), { position: { x: 6, y: 18 } });
     await expect(getButton(device, 'Delete for me')).toBeVisible();
 }
 
