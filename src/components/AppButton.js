@@ -10,6 +10,7 @@ import { useAppTheme } from './useAppTheme';
 const VARIANTS = {
     primary: { foreground: 'onAccent', background: 'accent' },
     secondary: { foreground: 'accent', background: 'accentContainer' },
+    neutral: { foreground: 'text', background: 'surfaceRaised' },
     danger: { foreground: 'error', background: 'errorContainer' },
     text: { foreground: 'accent' },
 };

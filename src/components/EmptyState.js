@@ -29,6 +29,6 @@ export default function EmptyState({ icon, illustration, tone, title, descriptio
 
 const styles = StyleSheet.create({
     container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg, padding: SPACING.xl },
-    text: { gap: SPACING.sm, width: '100%', maxWidth: 300 },
+    text: { gap: SPACING.sm, width: '100%', maxWidth: 280 },
     action: { marginTop: SPACING.sm, minWidth: 160 },
 });

@@ -4,6 +4,7 @@ import { Portal } from 'react-native-paper';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useOpenOverlay } from './OverlayBackground';
 import { useAppTheme } from './useAppTheme';
 
 const TRANSITION = { duration: 200, easing: Easing.out(Easing.cubic) };
@@ -75,6 +76,7 @@ function OverlayLayer({ isVisible, onDismiss, onClosed, slideDistance, label, ch
  */
 export default function Overlay({ isVisible, ...layerProps }) {
     const [isMounted, setIsMounted] = useState(isVisible);
+    useOpenOverlay(isVisible);
     if (isVisible && !isMounted) {
         setIsMounted(true);
     }

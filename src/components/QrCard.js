@@ -4,15 +4,22 @@ import QRCode from 'react-native-qrcode-svg';
 import { RADIUS, SPACING } from '~/global/theme';
 
 import AppText from './AppText';
+import Mark from './Mark';
 import { useAppTheme } from './useAppTheme';
 
-const MAX_CODE_SIZE = 232;
+const SHORT_WINDOW_HEIGHT = 640;
+const CODE_SIZE = 232;
+const SMALL_CODE_SIZE = 152;
+const QUIET_ZONE = 14;
 
-/** A white card in both themes, because scanners expect dark modules. `children` use the colour `qrForeground`. */
+/** The mark covers 3% of the code's area; error correction level M restores up to 15%. */
+const MARK_SCALE = 0.14;
+
+/** A white card in both themes, because scanners expect dark modules. `children` use the colour `qrSecondary`. */
 export default function QrCard({ value, title, label = 'QR code', children }) {
     const { colors } = useAppTheme();
     const { height } = useWindowDimensions();
-    const codeSize = Math.min(MAX_CODE_SIZE, Math.round(height / 3));
+    const codeSize = height < SHORT_WINDOW_HEIGHT ? SMALL_CODE_SIZE : CODE_SIZE;
 
     return (
         <View style={[styles.card, { backgroundColor: colors.qrBackground, borderColor: colors.divider }]}>
@@ -20,17 +27,16 @@ export default function QrCard({ value, title, label = 'QR code', children }) {
                 <QRCode
                     value={value}
                     size={codeSize}
+                    ecl="M"
                     color={colors.qrForeground}
                     backgroundColor={colors.qrBackground}
                 />
+                <View style={[styles.mark, { backgroundColor: colors.qrBackground, padding: codeSize * 0.015 }]}>
+                    <Mark size={codeSize * MARK_SCALE} color="outgoingBubble" />
+                </View>
             </View>
             {Boolean(title) && (
-                <AppText
-                    variant={title.length > 14 ? 'headline' : 'title'}
-                    color="qrForeground"
-                    align="center"
-                    style={styles.title}
-                >
+                <AppText variant={title.length > 12 ? 'headline' : 'title'} color="qrForeground" align="center">
                     {title}
                 </AppText>
             )}
@@ -44,7 +50,7 @@ const styles = StyleSheet.create({
         alignSelf: 'center',
         alignItems: 'center',
         gap: SPACING.xs,
-        width: MAX_CODE_SIZE + 56,
+        minWidth: 240,
         maxWidth: '100%',
         padding: SPACING.md,
         paddingBottom: 20,
@@ -52,6 +58,6 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         boxShadow: '0 4px 20px rgba(0, 0, 0, 0.06)',
     },
-    code: { padding: 14 },
-    title: { alignSelf: 'stretch' },
+    code: { alignItems: 'center', justifyContent: 'center', padding: QUIET_ZONE },
+    mark: { position: 'absolute', borderRadius: RADIUS.sm },
 });

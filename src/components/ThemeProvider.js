@@ -11,6 +11,7 @@ import {
 
 import { createColors, FONTS } from '~/global/theme';
 
+import OverlayBackground from './OverlayBackground';
 import ToastHost from './ToastHost';
 
 export { useAppTheme } from './useAppTheme';
@@ -57,7 +58,9 @@ export default function ThemeProvider({ themeMode = 'system', accent, children }
     return (
         <>
             <StatusBar style={isDark ? 'light' : 'dark'} />
-            <PaperProvider theme={theme}>{children}</PaperProvider>
+            <PaperProvider theme={theme}>
+                <OverlayBackground>{children}</OverlayBackground>
+            </PaperProvider>
             {/* Outside PaperProvider, so that a toast is drawn above its portals. */}
             <PaperThemeProvider theme={theme}>
                 <ToastHost />

@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, isSameYear } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
 
 // The device's locale selects the 12- or 24-hour clock and the order of day and month.
 const TIME_FORMAT = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });

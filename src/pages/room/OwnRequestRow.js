@@ -26,6 +26,7 @@ export default function OwnRequestRow({ request }) {
                 request.status === 'pending' ? (
                     <AppButton
                         label="Cancel"
+                        style={styles.cancel}
                         variant="text"
                         isCompact
                         isLoading={cancellation.isPending}
@@ -48,5 +49,6 @@ export default function OwnRequestRow({ request }) {
 }
 
 const styles = StyleSheet.create({
+    cancel: { paddingHorizontal: SPACING.sm },
     row: { paddingRight: SPACING.xs },
 });

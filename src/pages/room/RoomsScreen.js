@@ -12,9 +12,10 @@ import ListSection from '~/components/ListSection';
 import Screen from '~/components/Screen';
 import SectionTitle from '~/components/SectionTitle';
 import Tag from '~/components/Tag';
+import { useAppTheme } from '~/components/ThemeProvider';
 import { getErrorMessage } from '~/global/errors';
 import { formatCount, getConversationName } from '~/global/formatting';
-import { SPACING } from '~/global/theme';
+import { RADIUS, SPACING } from '~/global/theme';
 import { openConversation } from '~/pages/openConversation';
 import { selectListedConversations } from '~/store/reducers/conversations';
 
@@ -22,13 +23,14 @@ import OwnRequestRow from './OwnRequestRow';
 import { useOwnJoinRequests } from './roomQueries';
 
 export default function RoomsScreen({ navigation }) {
+    const { colors } = useAppTheme();
     const conversations = useSelector(selectListedConversations);
     const joinedRooms = conversations.filter(({ room, closedReason }) => room && !closedReason);
     const { data: requests = [], error, refetch } = useOwnJoinRequests();
 
     const listHeader = (
         <>
-            <ListSection footer="Members of a room see each other’s usernames." style={styles.firstSection}>
+            <ListSection footer="Members will see your username." style={styles.firstSection}>
                 <ListRow
                     left={<IconBadge icon="plus" size={40} />}
                     title="Create room"
@@ -37,7 +39,7 @@ export default function RoomsScreen({ navigation }) {
                     onPress={() => navigation.navigate('CreateRoom')}
                 />
                 <ListRow
-                    left={<IconBadge icon="login-variant" size={40} />}
+                    left={<IconBadge icon="account-multiple-plus-outline" size={40} />}
                     title="Join room"
                     description="With its ID or QR code"
                     hasChevron
@@ -60,11 +62,11 @@ export default function RoomsScreen({ navigation }) {
                     ))}
                 </ListSection>
             )}
-            {joinedRooms.length > 0 && <SectionTitle style={styles.roomsInset}>Your rooms</SectionTitle>}
+            {joinedRooms.length > 0 && <SectionTitle style={styles.roomsTitle}>Your rooms</SectionTitle>}
         </>
     );
 
-    function renderRoom({ item: conversation }) {
+    function renderRoom({ item: conversation, index }) {
         return (
             <ListRow
                 left={<ConversationAvatar conversation={conversation} size={40} />}
@@ -72,7 +74,12 @@ export default function RoomsScreen({ navigation }) {
                 description={formatCount(conversation.room.memberCount, 'member')}
                 right={conversation.room.role === 'admin' && <Tag label="Admin" />}
                 onPress={() => openConversation(navigation, conversation.id)}
-                style={styles.roomsInset}
+                style={[
+                    styles.roomRow,
+                    { backgroundColor: colors.surface },
+                    index === 0 && styles.firstRoomRow,
+                    index === joinedRooms.length - 1 && styles.lastRoomRow,
+                ]}
             />
         );
     }
@@ -103,5 +110,8 @@ export default function RoomsScreen({ navigation }) {
 const styles = StyleSheet.create({
     firstSection: { marginTop: SPACING.xs },
     banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.lg },
-    roomsInset: { paddingHorizontal: SPACING.xxl },
+    roomsTitle: { marginHorizontal: SPACING.lg },
+    roomRow: { marginHorizontal: SPACING.lg },
+    firstRoomRow: { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
+    lastRoomRow: { borderBottomLeftRadius: RADIUS.lg, borderBottomRightRadius: RADIUS.lg, marginBottom: SPACING.lg },
 });

@@ -2,7 +2,7 @@
 export const REQUEST_STATUSES = {
     pending: {
         icon: 'clock-outline',
-        tone: 'warning',
+        tone: 'neutral',
         title: 'Request pending',
         description: 'An admin will review it. The room appears in Chats as soon as you’re in.',
     },
@@ -13,7 +13,7 @@ export const REQUEST_STATUSES = {
         description: 'You’re in. You’ll see the messages that are sent from now on.',
     },
     rejected: {
-        icon: 'close',
+        icon: 'cancel',
         tone: 'error',
         title: 'Request rejected',
         description: 'An admin turned it down. You can ask again 24 hours after their decision.',

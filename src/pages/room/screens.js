@@ -1,5 +1,6 @@
 import CreateRoomScreen from './CreateRoomScreen';
 import JoinRoomScreen from './join/JoinRoomScreen';
+import ScanRoomScreen from './join/ScanRoomScreen';
 import RoomCreatedScreen from './RoomCreatedScreen';
 import RoomsScreen from './RoomsScreen';
 import CodePhraseScreen from './settings/CodePhraseScreen';
@@ -12,6 +13,7 @@ export default [
     { name: 'CreateRoom', component: CreateRoomScreen },
     { name: 'RoomCreated', component: RoomCreatedScreen },
     { name: 'JoinRoom', component: JoinRoomScreen },
+    { name: 'ScanRoom', component: ScanRoomScreen },
     { name: 'RoomSettings', component: RoomSettingsScreen },
     { name: 'RoomMembers', component: RoomMembersScreen },
     { name: 'JoinRequests', component: JoinRequestsScreen },

@@ -5,6 +5,7 @@ import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
+import AppButton from '~/components/AppButton';
 import AppText from '~/components/AppText';
 import ConnectionIndicator from '~/components/ConnectionIndicator';
 import EmptyState from '~/components/EmptyState';
@@ -100,10 +101,15 @@ export default function ChatsScreen({ navigation }) {
                     <EmptyState
                         illustration={<EmptyChatsIllustration />}
                         title="No chats yet — connect with someone"
-                        description="Swap QR codes or search for a username. No phone number needed."
-                        actionLabel="Find someone"
-                        onAction={() => navigation.navigate('Connect', { tab: 'search' })}
-                    />
+                        description="Swap QR codes or search for a username."
+                    >
+                        <AppButton
+                            label="Find someone"
+                            variant="secondary"
+                            isCompact
+                            onPress={() => navigation.navigate('Connect', { tab: 'search' })}
+                        />
+                    </EmptyState>
                 </ScrollView>
             );
         }

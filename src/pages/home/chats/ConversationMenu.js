@@ -5,29 +5,37 @@ import ActionSheet from '~/components/ActionSheet';
 import ConfirmDialog from '~/components/ConfirmDialog';
 import { showErrorToast } from '~/components/toast';
 import { getConversationName } from '~/global/formatting';
+import { DELETE_CHAT_DIALOG } from '~/pages/deleteChatDialog';
 import { useMessenger } from '~/store/hooks';
 import { selectConversation } from '~/store/reducers/conversations';
 
-/** The confirmed actions by step. Each ends by deleting the conversation, after its optional `prepare`. */
-const REMOVALS = {
-    delete: {
-        getTitle: () => 'Delete this chat?',
-        message: 'Its messages and files are deleted from this device. This can’t be undone.',
-        confirmLabel: 'Delete',
-    },
-    block: {
-        getTitle: conversation => `Block ${getConversationName(conversation)}?`,
-        message: 'They won’t be able to message you or find you, and this chat is deleted. They aren’t told.',
-        confirmLabel: 'Block',
-        prepare: ({ contacts }, conversation) => contacts.block(conversation.peerAccountId),
-    },
-    leave: {
-        getTitle: () => 'Leave and delete this room?',
-        message: 'You stop receiving its messages, and its history is deleted from this device.',
-        confirmLabel: 'Leave and delete',
-        prepare: ({ rooms }, conversation) => rooms.leave(conversation.id),
-    },
-};
+/** Returns the dialog texts of a confirmed step, and the `prepare` call that precedes deleting the conversation. */
+function getRemoval(step, conversation, { contacts, rooms }) {
+    switch (step) {
+        case 'delete':
+            return { dialog: DELETE_CHAT_DIALOG };
+        case 'block':
+            return {
+                dialog: {
+                    title: 'Block this person?',
+                    message: `${getConversationName(conversation)} won’t be able to message you or find you, and isn’t told. This chat is deleted.`,
+                    confirmLabel: 'Block',
+                },
+                prepare: () => contacts.block(conversation.peerAccountId),
+            };
+        case 'leave':
+            return {
+                dialog: {
+                    title: 'Leave this room?',
+                    message: 'You stop receiving its messages, and its history is deleted from this device.',
+                    confirmLabel: 'Leave',
+                },
+                prepare: () => rooms.leave(conversation.id),
+            };
+        default:
+            return null;
+    }
+}
 
 /**
  * The long-press sheet of a conversation and its confirmations.
@@ -38,12 +46,12 @@ export default function ConversationMenu({ menu, onChange }) {
     const messenger = useMessenger();
     const { conversations } = messenger;
     const conversation = useSelector(state => menu && selectConversation(state, menu.conversationId));
-    const removal = conversation && REMOVALS[menu.step];
+    const removal = conversation && getRemoval(menu.step, conversation, messenger);
     const close = () => onChange(null);
 
     const removeMutation = useMutation({
         mutationFn: async () => {
-            await removal.prepare?.(messenger, conversation);
+            await removal.prepare?.();
             await conversations.remove(conversation.id);
         },
         onSuccess: close,
@@ -89,9 +97,7 @@ export default function ConversationMenu({ menu, onChange }) {
             />
             <ConfirmDialog
                 isVisible={Boolean(removal)}
-                title={removal?.getTitle(conversation)}
-                message={removal?.message}
-                confirmLabel={removal?.confirmLabel}
+                {...removal?.dialog}
                 isDestructive
                 isLoading={removeMutation.isPending}
                 onConfirm={() => removeMutation.mutate()}

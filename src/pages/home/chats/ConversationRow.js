@@ -102,10 +102,8 @@ function ConversationRow({ conversation, now, onPress, onLongPress, onOpenMenu }
                                 {preview.text}
                             </AppText>
                         </View>
-                        {isRequest && <Tag label="Request" tone="warning" />}
-                        {joinRequestCount > 0 && (
-                            <Tag icon="account-plus-outline" label={joinRequestCount} tone="warning" />
-                        )}
+                        {isRequest && <Tag label="Request" />}
+                        {joinRequestCount > 0 && <Tag icon="account-plus-outline" label={joinRequestCount} />}
                         {isPinned && <AppIcon name="pin" size={16} color="textSecondary" style={styles.pin} />}
                         {isUnread && <CountBadge count={unreadCount} isMuted={isMuted} />}
                     </View>
@@ -133,7 +131,7 @@ const styles = StyleSheet.create({
     lineStart: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
     time: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
     shrinking: { flexShrink: 1 },
-    prefix: { maxWidth: '55%' },
+    prefix: { flexShrink: 0, maxWidth: '55%' },
     pin: { transform: [{ rotate: '40deg' }] },
     requestActions: { marginLeft: ROW_TEXT_INSET, marginBottom: SPACING.md },
 });

@@ -18,7 +18,7 @@ export default function JoinRequestSummary() {
     return (
         <ListSection>
             <ListRow
-                icon={rejectedCount > 0 ? 'close-circle-outline' : 'clock-outline'}
+                icon={rejectedCount > 0 ? 'cancel' : 'clock-outline'}
                 title={
                     rejectedCount > 0
                         ? `${formatCount(rejectedCount, 'room request')} rejected`

@@ -1,6 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import AppButton from '~/components/AppButton';
 import Header from '~/components/Header';
 import IconBadge from '~/components/IconBadge';
 import ListRow from '~/components/ListRow';
@@ -19,12 +20,20 @@ const TABS = [
     { value: 'search', label: 'Search' },
 ];
 
+/** Below this window height, the entry to Rooms moves into the header to leave room for the QR code. */
+const MIN_HEIGHT_FOR_ROOMS_CARD = 740;
+
 export default function ConnectScreen({ navigation, route }) {
     // A route parameter, so that the tab is restored after the user returns from device settings through Lock.
     const tab = route.params?.tab ?? 'show';
+    const hasRoomsCard = useWindowDimensions().height >= MIN_HEIGHT_FOR_ROOMS_CARD;
+    const openRooms = () => navigation.navigate('Rooms');
+    const roomsButton = (
+        <AppButton label="Rooms" icon="account-multiple-outline" variant="text" isCompact onPress={openRooms} />
+    );
 
     return (
-        <Screen header={<Header title="Connect" />}>
+        <Screen header={<Header title="Connect" actions={!hasRoomsCard && roomsButton} />}>
             <SegmentedControl
                 options={TABS}
                 value={tab}
@@ -45,15 +54,17 @@ export default function ConnectScreen({ navigation, route }) {
                 )}
                 {tab === 'search' && <UserSearchTab />}
             </KeyboardAwareScrollView>
-            <ListSection style={styles.roomsEntry}>
-                <ListRow
-                    left={<IconBadge icon="account-multiple-outline" size={40} />}
-                    title="Rooms"
-                    description="Create or join a group"
-                    hasChevron
-                    onPress={() => navigation.navigate('Rooms')}
-                />
-            </ListSection>
+            {hasRoomsCard && (
+                <ListSection style={styles.roomsEntry}>
+                    <ListRow
+                        left={<IconBadge icon="account-multiple-outline" size={40} />}
+                        title="Rooms"
+                        description="Create or join a group"
+                        hasChevron
+                        onPress={openRooms}
+                    />
+                </ListSection>
+            )}
         </Screen>
     );
 }

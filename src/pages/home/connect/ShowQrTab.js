@@ -39,7 +39,7 @@ export default function ShowQrTab() {
                 />
             </View>
             <AppText variant="subhead" color="textSecondary" align="center" style={styles.explanation}>
-                Whoever scans this can start a chat with you, and knows from the fingerprint that it’s really you.
+                Anyone who scans this can chat with you. The fingerprint proves it’s really you.
             </AppText>
         </View>
     );

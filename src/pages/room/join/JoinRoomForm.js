@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import { Formik } from 'formik';
 
 import AppButton from '~/components/AppButton';
@@ -10,7 +10,6 @@ import { FONTS } from '~/global/theme';
 import { validateRoomId } from '~/global/validation';
 
 import CodePhraseField from '../CodePhraseField';
-import RoomScanner from './RoomScanner';
 import { useJoinRoom } from './useJoinRoom';
 
 function validateValues({ roomId }) {
@@ -18,25 +17,22 @@ function validateValues({ roomId }) {
     return error ? { roomId: error } : {};
 }
 
-export default function JoinRoomForm({ initialRoomId = '', onShowStatus }) {
-    const [isScanning, setIsScanning] = useState(false);
-    const join = useJoinRoom({ initialRoomId, onShowStatus });
+export default function JoinRoomForm({ initialRoomId = '', onRequested }) {
+    const navigation = useNavigation();
+    const join = useJoinRoom({ initialRoomId, onRequested });
 
-    function renderForm({ submitForm, setFieldValue }) {
-        function handleScan(roomId) {
-            setFieldValue('roomId', roomId);
-            join.changeRoomId(roomId);
-            setIsScanning(false);
-        }
-
-        if (isScanning) {
-            return <RoomScanner onScan={handleScan} onClose={() => setIsScanning(false)} />;
-        }
+    function renderForm({ isSubmitting, submitForm }) {
+        const footer = (
+            <>
+                {join.errors.form && <Banner tone="error" text={join.errors.form} />}
+                <AppButton label="Ask to join" isLoading={isSubmitting} onPress={submitForm} />
+            </>
+        );
         return (
             <FormScreen
                 title="Join room"
                 description="An admin reviews your request. If you get in, members will see your username."
-                footer={<AppButton label="Ask to join" isLoading={join.isSubmitting} onPress={submitForm} />}
+                footer={footer}
             >
                 <FormField
                     name="roomId"
@@ -57,7 +53,7 @@ export default function JoinRoomForm({ initialRoomId = '', onShowStatus }) {
                         label="Scan room QR"
                         icon="qrcode-scan"
                         variant="secondary"
-                        onPress={() => setIsScanning(true)}
+                        onPress={() => navigation.navigate('ScanRoom')}
                     />
                 )}
                 {join.hasCodePhrase && (
@@ -68,7 +64,6 @@ export default function JoinRoomForm({ initialRoomId = '', onShowStatus }) {
                         onChangeText={join.clearErrors}
                     />
                 )}
-                {join.errors.form && <Banner tone="error" text={join.errors.form} />}
             </FormScreen>
         );
     }
@@ -77,7 +72,7 @@ export default function JoinRoomForm({ initialRoomId = '', onShowStatus }) {
         <Formik
             initialValues={{ roomId: initialRoomId, codePhrase: '' }}
             validate={validateValues}
-            onSubmit={async values => join.submit(values.codePhrase)}
+            onSubmit={values => join.submit(values.codePhrase)}
         >
             {renderForm}
         </Formik>

@@ -62,6 +62,6 @@ export default function JoinRoomScreen({ navigation, route }) {
         );
     }
     return (
-        <JoinRoomForm key={roomId} initialRoomId={roomId} onShowStatus={id => navigation.setParams({ roomId: id })} />
+        <JoinRoomForm key={roomId} initialRoomId={roomId} onRequested={id => navigation.setParams({ roomId: id })} />
     );
 }

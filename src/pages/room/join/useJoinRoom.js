@@ -1,38 +1,40 @@
 import { useState } from 'react';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { isSameDay } from 'date-fns/isSameDay';
 
-import { AppError, getErrorMessage, hasErrorCode } from '~/global/errors';
-import { formatDay, formatTime } from '~/global/formatting';
-import { validateCodePhrase } from '~/global/validation';
+import { getErrorMessage } from '~/global/errors';
+import { formatTime } from '~/global/formatting';
+import { parseRoomId, validateCodePhrase } from '~/global/validation';
 import { useAdapters, useMessenger } from '~/store/hooks';
 
 import { OWN_REQUESTS_KEY } from '../roomQueries';
 
-const WAIT_REASONS = {
-    join_blocked: 'Too many wrong code phrases.',
-    recently_rejected: 'An admin rejected your last request.',
-};
+/** The server delays a retry by at most 24 hours, so it falls on today or tomorrow. */
+function describeRetryTime({ retry_after_seconds: seconds }, now) {
+    const retryTime = now + seconds * 1000;
+    return `You can try again ${isSameDay(retryTime, now) ? 'at' : 'tomorrow at'} ${formatTime(retryTime)}.`;
+}
 
-/** Returns the text of `error` under the key of the part of the form that shows it. */
-function mapErrorToFields(error, failureTime) {
-    if (hasErrorCode(error, 'room_not_found')) {
-        return { roomId: 'No room has this ID' };
+/** Returns the text of `error` under the name of the field that shows it, or under `form`. */
+function mapErrorToField(error, now) {
+    switch (error.code) {
+        case 'room_not_found':
+            return { roomId: getErrorMessage(error) };
+        case 'code_phrase_incorrect':
+            return { codePhrase: getErrorMessage(error) };
+        case 'join_blocked':
+            return { form: `Too many wrong code phrases. ${describeRetryTime(error.details, now)}` };
+        case 'recently_rejected':
+            return { form: `An admin rejected your last request. ${describeRetryTime(error.details, now)}` };
+        default:
+            return { form: getErrorMessage(error) };
     }
-    if (hasErrorCode(error, 'code_phrase_incorrect', 'code_phrase_invalid')) {
-        return { codePhrase: error.details.validationError ?? getErrorMessage(error) };
-    }
-    if (hasErrorCode(error, ...Object.keys(WAIT_REASONS))) {
-        const retryTime = failureTime + error.details.retry_after_seconds * 1000;
-        const day = formatDay(retryTime, failureTime) === 'Today' ? '' : ' tomorrow';
-        return { form: `${WAIT_REASONS[error.code]} You can try again${day} at ${formatTime(retryTime)}.` };
-    }
-    return { form: getErrorMessage(error) };
 }
 
 /** Looks the room up as soon as its ID is complete, so that the form asks for a code phrase only when there is one. */
-export function useJoinRoom({ initialRoomId, onShowStatus }) {
+export function useJoinRoom({ initialRoomId, onRequested }) {
     const { rooms } = useMessenger();
-    const { clock } = useAdapters();
+    const { clock, haptics } = useAdapters();
     const queryClient = useQueryClient();
     const [roomId, setRoomId] = useState(initialRoomId || null);
     const [submitErrors, setSubmitErrors] = useState(null);
@@ -41,32 +43,39 @@ export function useJoinRoom({ initialRoomId, onShowStatus }) {
     const preview = useQuery({ ...previewOptions, enabled: roomId !== null });
 
     async function requestJoin(codePhrase) {
+        // Fetched again, because an admin can set or clear the phrase while the form is open.
         const { hasCodePhrase } = await queryClient.fetchQuery(previewOptions);
-        const validationError = hasCodePhrase && validateCodePhrase(codePhrase);
-        if (validationError) {
-            throw new AppError('code_phrase_invalid', { validationError });
+        const codePhraseError = hasCodePhrase && validateCodePhrase(codePhrase);
+        if (codePhraseError) {
+            setSubmitErrors({ codePhrase: codePhraseError });
+            return;
         }
         await rooms.requestJoin(roomId, hasCodePhrase ? codePhrase : null);
         await queryClient.invalidateQueries({ queryKey: OWN_REQUESTS_KEY });
+        onRequested(roomId);
     }
 
-    const submission = useMutation({
-        mutationFn: requestJoin,
-        onMutate: () => setSubmitErrors(null),
-        onSuccess: () => onShowStatus(roomId),
-        onError: error => setSubmitErrors(mapErrorToFields(error, clock.now())),
-    });
+    async function submit(codePhrase) {
+        setSubmitErrors(null);
+        try {
+            await requestJoin(codePhrase);
+        } catch (error) {
+            haptics.play('error');
+            setSubmitErrors(mapErrorToField(error, clock.now()));
+        }
+    }
+
+    function changeRoomId(text) {
+        setSubmitErrors(null);
+        setRoomId(parseRoomId(text));
+    }
 
     return {
         isRoomFound: preview.isSuccess,
         hasCodePhrase: Boolean(preview.data?.hasCodePhrase),
-        isSubmitting: submission.isPending,
-        errors: submitErrors ?? (preview.error ? mapErrorToFields(preview.error) : {}),
-        submit: codePhrase => submission.isPending || submission.mutate(codePhrase),
+        errors: submitErrors ?? (preview.error ? mapErrorToField(preview.error, preview.errorUpdatedAt) : {}),
+        submit,
+        changeRoomId,
         clearErrors: () => setSubmitErrors(null),
-        changeRoomId(text) {
-            setSubmitErrors(null);
-            setRoomId(rooms.parseRoomId(text));
-        },
     };
 }

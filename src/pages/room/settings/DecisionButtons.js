@@ -4,7 +4,7 @@ import AppButton from '~/components/AppButton';
 import { SPACING } from '~/global/theme';
 
 const DECISIONS = [
-    { status: 'rejected', label: 'Reject', variant: 'danger' },
+    { status: 'rejected', label: 'Reject', variant: 'neutral' },
     { status: 'approved', label: 'Approve', variant: 'primary' },
 ];
 
@@ -31,6 +31,6 @@ export default function DecisionButtons({ requestIds, subject, decision, isCompa
 }
 
 const styles = StyleSheet.create({
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-    button: { flexGrow: 1, minWidth: '45%' },
+    buttons: { flexDirection: 'row', gap: SPACING.sm },
+    button: { flex: 1 },
 });

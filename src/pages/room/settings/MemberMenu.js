@@ -26,8 +26,8 @@ export default function MemberMenu({ room, member, onDismiss }) {
 
     function confirmPromotion() {
         setConfirmation({
-            title: `Make ${member.username} an admin?`,
-            message: 'Admins approve requests, change the code phrase and remove members, including you.',
+            title: 'Make them an admin?',
+            message: `${member.username} will be able to approve requests, change the code phrase and remove members, including you.`,
             confirmLabel: 'Make admin',
             run: () => rooms.promoteMember(room.id, member.accountId),
         });
@@ -35,8 +35,8 @@ export default function MemberMenu({ room, member, onDismiss }) {
 
     function confirmRemoval() {
         setConfirmation({
-            title: `Remove ${member.username}?`,
-            message: 'They stop receiving new messages, and keep the ones they already have.',
+            title: 'Remove this member?',
+            message: `${member.username} stops receiving new messages, and keeps the earlier ones.`,
             confirmLabel: 'Remove',
             isDestructive: true,
             run: () => rooms.removeMember(room.id, member.accountId),

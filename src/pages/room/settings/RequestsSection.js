@@ -49,8 +49,8 @@ export default function RequestsSection({ roomId }) {
             ))}
             {requests.length > 1 && (
                 <ListRow
-                    icon="checkbox-multiple-marked-outline"
-                    title={`Review all ${requests.length} together`}
+                    description="Approve or reject several at once"
+                    title={`See all ${requests.length} requests`}
                     hasChevron
                     onPress={() => navigation.navigate('JoinRequests', { conversationId: roomId })}
                 />

@@ -1,10 +1,7 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useMutation } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 
 import Banner from '~/components/Banner';
-import ConfirmDialog from '~/components/ConfirmDialog';
 import ConversationAvatar from '~/components/ConversationAvatar';
 import ErrorState from '~/components/ErrorState';
 import Header from '~/components/Header';
@@ -17,11 +14,14 @@ import { showErrorToast } from '~/components/toast';
 import { formatCount, getConversationName } from '~/global/formatting';
 import { SPACING } from '~/global/theme';
 import TimerRow from '~/pages/conversation/TimerRow';
+import { DELETE_CHAT_DIALOG } from '~/pages/deleteChatDialog';
+import SharedMediaRow from '~/pages/media/SharedMediaRow';
 import { useMessenger } from '~/store/hooks';
 import { selectConversation } from '~/store/reducers/conversations';
 
 import RoomInvite from '../RoomInvite';
 import { useRoom } from '../roomQueries';
+import DestructiveSection from './DestructiveSection';
 import MembersSection from './MembersSection';
 import RequestsSection from './RequestsSection';
 
@@ -39,55 +39,9 @@ function describeLeaving({ role, members }) {
     return `You keep the history, but need an admin’s approval to come back.${succession}`;
 }
 
-/** Leave for a member; Delete for a former member. */
-function ExitSection({ room, conversation, onDeleted }) {
-    const { rooms, conversations } = useMessenger();
-    const [isConfirming, setIsConfirming] = useState(false);
-    const exit = conversation.closedReason
-        ? {
-              icon: 'trash-can-outline',
-              label: 'Delete chat',
-              title: 'Delete this chat?',
-              message: 'Its messages and files are deleted from this device. This can’t be undone.',
-              confirmLabel: 'Delete',
-              run: () => conversations.remove(conversation.id).then(onDeleted),
-          }
-        : {
-              icon: 'logout-variant',
-              label: 'Leave room',
-              title: 'Leave this room?',
-              message: describeLeaving(room),
-              confirmLabel: 'Leave',
-              run: () => rooms.leave(conversation.id),
-          };
-    const mutation = useMutation({
-        mutationFn: exit.run,
-        onSuccess: () => setIsConfirming(false),
-        onError: showErrorToast,
-    });
-
-    return (
-        <>
-            <ListSection>
-                <ListRow icon={exit.icon} title={exit.label} isDestructive onPress={() => setIsConfirming(true)} />
-            </ListSection>
-            <ConfirmDialog
-                isVisible={isConfirming}
-                title={exit.title}
-                message={exit.message}
-                confirmLabel={exit.confirmLabel}
-                isDestructive
-                isLoading={mutation.isPending}
-                onConfirm={() => mutation.mutate()}
-                onDismiss={() => setIsConfirming(false)}
-            />
-        </>
-    );
-}
-
 export default function RoomSettingsScreen({ navigation, route }) {
     const { conversationId } = route.params;
-    const { conversations } = useMessenger();
+    const { conversations, rooms } = useMessenger();
     const conversation = useSelector(state => selectConversation(state, conversationId));
     const { data: room, error, refetch } = useRoom(conversationId);
     const header = <Header title="Room settings" />;
@@ -114,20 +68,6 @@ export default function RoomSettingsScreen({ navigation, route }) {
             )}
             {isAdmin && <RequestsSection roomId={conversationId} />}
             {isMember && <MembersSection room={room} />}
-            <ListSection title="Chat">
-                {isMember && <TimerRow conversationId={conversationId} />}
-                {isMember && (
-                    <ListRow
-                        icon="bell-off-outline"
-                        title="Mute"
-                        description="No notifications from this room"
-                        switchValue={conversation.isMuted}
-                        onSwitchChange={isMuted =>
-                            conversations.update(conversationId, { isMuted }).catch(showErrorToast)
-                        }
-                    />
-                )}
-            </ListSection>
             {isAdmin && (
                 <ListSection title="Invite people">
                     <RoomInvite roomId={conversationId} style={styles.invite} />
@@ -141,7 +81,36 @@ export default function RoomSettingsScreen({ navigation, route }) {
                     />
                 </ListSection>
             )}
-            <ExitSection room={room} conversation={conversation} onDeleted={() => navigation.popToTop()} />
+            <ListSection title="Chat">
+                <SharedMediaRow conversationId={conversationId} />
+                {isMember && <TimerRow conversationId={conversationId} />}
+                {isMember && (
+                    <ListRow
+                        icon="bell-off-outline"
+                        title="Mute"
+                        description="Turn off notifications"
+                        switchValue={conversation.isMuted}
+                        onSwitchChange={isMuted =>
+                            conversations.update(conversationId, { isMuted }).catch(showErrorToast)
+                        }
+                    />
+                )}
+            </ListSection>
+            {isMember ? (
+                <DestructiveSection
+                    icon="logout"
+                    label="Leave room"
+                    dialog={{ title: 'Leave this room?', message: describeLeaving(room), confirmLabel: 'Leave' }}
+                    onConfirm={() => rooms.leave(conversationId)}
+                />
+            ) : (
+                <DestructiveSection
+                    icon="trash-can-outline"
+                    label="Delete chat"
+                    dialog={DELETE_CHAT_DIALOG}
+                    onConfirm={() => conversations.remove(conversationId).then(() => navigation.popToTop())}
+                />
+            )}
         </Screen>
     );
 }

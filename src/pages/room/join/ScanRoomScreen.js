@@ -7,10 +7,11 @@ import QrScanPanel from '~/components/QrScanPanel';
 import Screen from '~/components/Screen';
 import { parseInviteCode } from '~/global/inviteCodes';
 import { SPACING } from '~/global/theme';
+import { normalizeServerUrl } from '~/global/validation';
 import { useMessenger } from '~/store/hooks';
 
-/** Calls `onScan(roomId)` for the code of a room on this account's server, and explains any other code. */
-export default function RoomScanner({ onScan, onClose }) {
+/** Returns to JoinRoom with the ID of a room on this account's server, and explains any other code. */
+export default function ScanRoomScreen({ navigation }) {
     const { identity } = useMessenger();
     const [errorText, setErrorText] = useState(null);
 
@@ -18,15 +19,15 @@ export default function RoomScanner({ onScan, onClose }) {
         const invite = parseInviteCode(text);
         if (invite?.kind !== 'room') {
             setErrorText('That’s not a room’s code. Admins find it in Room settings.');
-        } else if (invite.serverUrl !== identity.serverUrl) {
+        } else if (normalizeServerUrl(invite.serverUrl) !== identity.serverUrl) {
             setErrorText(`That room is on another server: ${invite.serverUrl}`);
         } else {
-            onScan(invite.roomId);
+            navigation.popTo('JoinRoom', { roomId: invite.roomId });
         }
     }
 
     return (
-        <Screen header={<Header title="Scan room QR" onBack={onClose} />} isScrollable>
+        <Screen header={<Header title="Scan room QR" />} isScrollable>
             <QrScanPanel hint="Point the camera at the room’s code." onScan={handleScan} />
             {errorText && <Banner tone="error" text={errorText} style={styles.banner} />}
         </Screen>

@@ -1,0 +1,6 @@
+/** The ConfirmDialog texts for deleting a conversation from this device. */
+export const DELETE_CHAT_DIALOG = {
+    title: 'Delete this chat?',
+    message: 'Its messages and files are deleted from this device. This can’t be undone.',
+    confirmLabel: 'Delete',
+};

@@ -1,0 +1,184 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { renderScreen, TEST_IDENTITY } from '../../../../dev/testing/renderScreen';
+import {
+    createConversationsState,
+    createRoomConversation,
+    fillField,
+    FINGERPRINT,
+    pressButton,
+    ROOM_ID,
+} from '../../../../dev/testing/screenData';
+import CodePhraseScreen from '../settings/CodePhraseScreen';
+import JoinRequestsScreen from '../settings/JoinRequestsScreen';
+import RoomMembersScreen from '../settings/RoomMembersScreen';
+import RoomSettingsScreen from '../settings/RoomSettingsScreen';
+
+const createMember = username => ({ accountId: `account-${username}`, username, role: 'member' });
+const createRequest = username => ({
+    id: `request-${username}`,
+    accountId: username,
+    username,
+    fingerprints: [FINGERPRINT],
+});
+const LARGE_ROOM_USERNAMES = Array.from({ length: 999 }, (_, index) => `user_${index}`);
+
+function renderRoomScreen(
+    Screen,
+    { role = 'admin', usernames = ['marsh_fox'], requesters = [], closedReason = null } = {},
+) {
+    const members = [...usernames.map(createMember), { ...TEST_IDENTITY, role }];
+    const createAction = () => jest.fn(async () => {});
+    const rooms = {
+        get: async () => ({ id: ROOM_ID, role, hasCodePhrase: true, members }),
+        getInvite: () => ({ code: 'tacet://room', inviteLink: 'tacet://room' }),
+        listRequests: jest.fn(async () => requesters.map(createRequest)),
+        decide: createAction(),
+        promoteMember: createAction(),
+        removeMember: createAction(),
+        setCodePhrase: createAction(),
+        leave: createAction(),
+    };
+    return renderScreen(Screen, {
+        params: { conversationId: ROOM_ID },
+        messenger: { rooms },
+        preloadedState: createConversationsState([createRoomConversation({ closedReason, room: { role } })]),
+    });
+}
+
+describe('Room settings', () => {
+    test.each([
+        ['Approve', 'approved'],
+        ['Reject', 'rejected'],
+    ])('%s decides one request', async (label, expectedStatus) => {
+        const { messenger } = renderRoomScreen(RoomSettingsScreen, { requesters: ['juniper', 'tove'] });
+
+        await pressButton(`${label} tove`);
+
+        expect(messenger.rooms.decide).toHaveBeenCalledWith(ROOM_ID, ['request-tove'], expectedStatus);
+    });
+
+    test('a request that arrives appears at once', async () => {
+        const { messenger } = renderRoomScreen(RoomSettingsScreen);
+        await screen.findByText('Members');
+
+        messenger.rooms.listRequests.mockResolvedValue([createRequest('tove')]);
+        await act(async () => messenger.events.emit('joinRequestsChanged'));
+
+        expect(await screen.findByText('tove')).toBeOnTheScreen();
+    });
+
+    test.each([
+        ['Make admin', 'promoteMember'],
+        ['Remove', 'removeMember'],
+    ])('%s applies to the chosen member after the confirmation', async (label, methodName) => {
+        const { messenger } = renderRoomScreen(RoomSettingsScreen);
+
+        await pressButton(/marsh_fox/);
+        await pressButton(label);
+        expect(messenger.rooms[methodName]).not.toHaveBeenCalled();
+        await pressButton(label);
+
+        expect(messenger.rooms[methodName]).toHaveBeenCalledWith(ROOM_ID, 'account-marsh_fox');
+    });
+
+    test('Copy ID copies the room ID', async () => {
+        const { services } = renderRoomScreen(RoomSettingsScreen);
+
+        await pressButton('Copy ID');
+
+        expect(await services.adapters.clipboard.getText()).toBe(ROOM_ID);
+    });
+
+    test('a member sees no invite or code phrase', async () => {
+        renderRoomScreen(RoomSettingsScreen, { role: 'member' });
+        await screen.findByText('Leave room');
+
+        expect(screen.queryByText(/Share invite|Code phrase/)).toBeNull();
+    });
+
+    test('a member cannot remove or promote another', async () => {
+        renderRoomScreen(RoomSettingsScreen, { role: 'member' });
+
+        await pressButton(/marsh_fox/);
+
+        expect(screen.queryByText(/^(Remove|Make admin)$/)).toBeNull();
+    });
+
+    test('the last admin is told who takes over before leaving', async () => {
+        renderRoomScreen(RoomSettingsScreen);
+
+        await pressButton('Leave room');
+
+        expect(screen.getByText(/longest-standing member becomes admin/)).toBeOnTheScreen();
+    });
+
+    test('a removed member is told so', async () => {
+        renderRoomScreen(RoomSettingsScreen, { closedReason: 'removed' });
+
+        expect(await screen.findByText(/You were removed from this room/)).toBeOnTheScreen();
+    });
+
+    test('a room of 1,000 shows only its first members', async () => {
+        renderRoomScreen(RoomSettingsScreen, { usernames: LARGE_ROOM_USERNAMES });
+
+        expect(await screen.findAllByText(/^user_/)).toHaveLength(5);
+    });
+});
+
+describe('Members', () => {
+    test('only the rows near the viewport are rendered for 1,000 members', async () => {
+        renderRoomScreen(RoomMembersScreen, { usernames: LARGE_ROOM_USERNAMES });
+
+        expect((await screen.findAllByText(/^user_/)).length).toBeLessThan(40);
+    });
+
+    test('the search field filters by part of a username', async () => {
+        renderRoomScreen(RoomMembersScreen, { usernames: LARGE_ROOM_USERNAMES });
+
+        await fillField('Search members', '_998');
+
+        expect(screen.getByText(/^user_/)).toHaveTextContent('user_998');
+    });
+});
+
+describe('Join requests', () => {
+    test('the selected requests are decided in one call', async () => {
+        const { messenger } = renderRoomScreen(JoinRequestsScreen, { requesters: ['juniper', 'oskar', 'tove'] });
+
+        await pressButton('Select all');
+        fireEvent.press(screen.getByRole('checkbox', { name: /oskar/ }));
+        await pressButton('Approve selected');
+
+        expect(messenger.rooms.decide.mock.calls).toEqual([[ROOM_ID, ['request-juniper', 'request-tove'], 'approved']]);
+    });
+
+    test('a request that arrives after Select all is not selected', async () => {
+        const { messenger } = renderRoomScreen(JoinRequestsScreen, { requesters: ['juniper'] });
+        await pressButton('Select all');
+
+        messenger.rooms.listRequests.mockResolvedValue(['juniper', 'tove'].map(createRequest));
+        await act(async () => messenger.events.emit('joinRequestsChanged'));
+
+        expect(await screen.findByRole('checkbox', { name: /tove/ })).not.toBeChecked();
+    });
+});
+
+describe('Code phrase', () => {
+    test('Save sets the new phrase', async () => {
+        const { messenger } = renderRoomScreen(CodePhraseScreen);
+
+        await fillField('New code phrase', 'blue kettle');
+        await pressButton('Save');
+
+        await waitFor(() => expect(messenger.rooms.setCodePhrase).toHaveBeenCalledWith(ROOM_ID, 'blue kettle'));
+    });
+
+    test('Remove clears the phrase', async () => {
+        const { messenger } = renderRoomScreen(CodePhraseScreen);
+
+        await pressButton(/Remove code phrase/);
+
+        expect(messenger.rooms.setCodePhrase).toHaveBeenCalledWith(ROOM_ID, null);
+    });
+});
