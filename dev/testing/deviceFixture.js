@@ -11,8 +11,8 @@ import { waitUntil } from './waitUntil';
 export function setUpDeviceFixture({ environment } = {}) {
     const devices = [];
 
-    async function trackDevice({ clock }, createDevice) {
-        const adapters = createNodeAdapters({ clock });
+    async function trackDevice({ clock, storage }, createDevice) {
+        const adapters = createNodeAdapters({ clock, storage });
         const socket = interceptSockets(adapters);
         const device = Object.assign(await createDevice(adapters), { socket });
         devices.push(device);

@@ -146,7 +146,9 @@ export async function addTestDevice(existingDevice, { adapters = createNodeAdapt
     const { serverUrl, username } = existingDevice.identity;
     const createSession = (api, body) => api.createDeviceKey({ ...body, revoke_key_ids: revokedKeyIds });
     const identity = await registerIdentity({ serverUrl, username, adapters, createSession });
-    const device = await startTestDevice({ adapters, identity });
+    // With the storage of `existingDevice`, this is the same phone signing in again, and it keeps its history.
+    const { storageKey } = adapters.storage === existingDevice.adapters.storage ? existingDevice.identity : identity;
+    const device = await startTestDevice({ adapters, identity: { ...identity, storageKey } });
     await device.waitUntilOnline();
     return device;
 }

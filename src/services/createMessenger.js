@@ -68,7 +68,7 @@ export async function createMessenger({
     const outbox = createOutbox({ ...context, connection, payloadSender });
     const envelopeWriter = createEnvelopeWriter({ ...context, directChats, roomStore });
     const envelopeProcessor = createEnvelopeProcessor({ ...keyContext, blockList, envelopeWriter });
-    const inbox = createInbox({ ...context, connection, envelopeProcessor });
+    const inbox = createInbox({ ...context, connection, envelopeProcessor, outbox });
 
     const composer = createComposer({ adapters, identity, records, conversations, history, outbox });
     const contacts = createContacts({ ...context, blockList, directChats, directory, participants });
@@ -98,8 +98,7 @@ export async function createMessenger({
         connection.stopHeartbeat();
         inbox.stop();
         try {
-            await attachments.stop();
-            await outbox.flush();
+            await Promise.all([attachments.stop(), outbox.flush()]);
         } finally {
             [outbox, accountSync, roomSync, connection].forEach(part => part.stop());
             sharedKeys.close();

@@ -6,7 +6,7 @@ const getRecordName = accountId => `contact:${accountId}`;
 
 /**
  * Stores one `ContactRecord` per account, the user's own included. Records stay in memory once read, because a send
- * to a room reads those of all its members. Emits 'contactRecordChanged' (record) after each commit.
+ * to a room reads those of all its members. Each commit emits 'contactRecordChanged' (record, {isFirstUse}).
  */
 export function createContactStore({ events, records, timeSlicer }) {
     const contacts = new Map();
@@ -35,8 +35,9 @@ export function createContactStore({ events, records, timeSlicer }) {
         set(transaction, contact) {
             transaction.set(getRecordName(contact.accountId), contact);
             transaction.afterCommit(() => {
+                const isFirstUse = contacts.get(contact.accountId) === null;
                 contacts.set(contact.accountId, contact);
-                events.emit('contactRecordChanged', contact);
+                events.emit('contactRecordChanged', contact, { isFirstUse });
             });
         },
     };

@@ -95,7 +95,12 @@ export function createContacts(dependencies) {
         return { status: 'verified', contact: await getContact(contact.accountId) };
     }
 
-    events.on('contactRecordChanged', record => emitContactChanged(record.accountId).catch(onError));
+    events.on('contactRecordChanged', (record, { isFirstUse }) => {
+        // Joining a room pins up to 1,000 accounts, none of which a view can be showing yet.
+        if (!isFirstUse) {
+            emitContactChanged(record.accountId).catch(onError);
+        }
+    });
     events.on('blockChanged', accountId => emitContactChanged(accountId).catch(onError));
 
     return {

@@ -27,7 +27,7 @@ export function createKeyDirectory(dependencies) {
     function getTrustForOwnKey(deviceKey, profile, { isFirstUse }) {
         const currentKey = profile.device_keys.find(key => key.id === identity.deviceKeyId);
         const isEarlier = Date.parse(deviceKey.created_at) <= Date.parse(currentKey?.created_at);
-        return isFirstUse && isEarlier ? 'pinned' : 'pending';
+        return deviceKey === currentKey || (isFirstUse && isEarlier) ? 'pinned' : 'pending';
     }
 
     async function createPinnedKey(deviceKey, trust) {

@@ -4,8 +4,6 @@ import { computeSharedKey } from './box';
 
 const KEYS_PER_TRANSACTION = 50;
 
-const getRecordName = publicKey => `sharedKey:${publicKey}`;
-
 /**
  * Computes the box key for each peer public key once, and keeps it in memory and in the encrypted records.
  * Public keys are base64 strings.
@@ -15,6 +13,9 @@ export function createSharedKeyCache({ adapters: { clock, crypto }, identity, re
     const scheduledPublicKeys = new Set();
     const preparationTask = createBackgroundTask({ clock, onError, run: loadScheduledKeys });
     let privateKey = identity.privateKey;
+
+    // The records outlive a revoked device key, and what was computed from it is useless to its successor.
+    const getRecordName = publicKey => `sharedKey:${identity.deviceKeyId}:${publicKey}`;
 
     function computeMissingKey(publicKey) {
         if (privateKey === null) {

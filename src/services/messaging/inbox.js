@@ -8,9 +8,9 @@ const BATCH_LENGTH = 100;
  * it. Whatever is unacknowledged when the socket closes is dropped here, because the server delivers it again.
  */
 export function createInbox(dependencies) {
-    const { adapters, identity, events, localStore, connection, envelopeProcessor, timeSlicer, onError } = dependencies;
+    const { adapters, identity, events, records, connection, envelopeProcessor, outbox, timeSlicer, onError } =
+        dependencies;
     const { clock } = adapters;
-    const { history, records } = localStore;
     const envelopeTask = createBackgroundTask({ clock, onError, run: ingestEnvelopes });
     const receiptTask = createBackgroundTask({ clock, onError, run: ingestReceipts });
     let pending = createPendingFrames();
@@ -71,7 +71,7 @@ export function createInbox(dependencies) {
         }
         await records.transact(transaction =>
             timeSlicer.map(receiptMessageIds, messageId =>
-                history.setStatus(transaction, getMessageKey(identity.accountId, messageId), 'delivered'),
+                outbox.markDelivered(transaction, getMessageKey(identity.accountId, messageId)),
             ),
         );
         frames.receiptMessageIds.splice(0, receiptMessageIds.length);

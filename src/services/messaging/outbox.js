@@ -37,7 +37,7 @@ export function createOutbox({ adapters: { clock }, events, localStore, connecti
             return undefined;
         }
         if (entry.payload === null) {
-            // The message was deleted while it waited, so nothing remains to be sent.
+            // The message was deleted or delivered while it waited, so nothing remains to be sent.
             await completeEntry(conversationId, entry, { status: 'sent' });
             return RUN_AGAIN;
         }
@@ -82,12 +82,14 @@ export function createOutbox({ adapters: { clock }, events, localStore, connecti
         return connection.getState() === 'online' && [...sendTasks.values()].some(task => task.isRunning());
     }
 
-    // Deleting an unsent message, or its expiry, cancels it and leaves no plaintext behind.
-    history.addRemovalHook((transaction, message) => {
+    function removeUnsentPayload(transaction, message) {
         if (message.status === 'sending' || message.status === 'failed') {
             queue.removePayload(transaction, message.key);
         }
-    });
+    }
+
+    // Deleting an unsent message, or its expiry, cancels it and leaves no plaintext behind.
+    history.addRemovalHook(removeUnsentPayload);
     events.on('connectionChanged', state => state === 'online' && triggerAllConversations());
     // The change may be the approval of a key for which a conversation waits.
     events.on('contactRecordChanged', triggerAllConversations);
@@ -111,6 +113,15 @@ export function createOutbox({ adapters: { clock }, events, localStore, connecti
                     await pushEntry(transaction, payload.conversation_id, messageKey);
                 }
             });
+        },
+
+        /** Applies a receipt. It proves that the server has the message, also when `sent` was lost. */
+        async markDelivered(transaction, messageKey) {
+            const message = await history.getMessage(messageKey, transaction);
+            if (message !== null) {
+                removeUnsentPayload(transaction, message);
+                await history.setStatus(transaction, messageKey, 'delivered');
+            }
         },
 
         isEmpty,

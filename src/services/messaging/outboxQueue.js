@@ -19,7 +19,7 @@ export function createOutboxQueue({ records }) {
         /** Resolves to the IDs of the conversations whose queue is not empty. */
         listConversationIds: async () => (await records.get(CONVERSATION_INDEX_NAME)) ?? [],
 
-        /** Resolves to the oldest entry with its `payload` (null once the message is deleted), or to null. */
+        /** Resolves to the oldest entry with its `payload` (null once that is removed), or to null. */
         async peek(conversationId) {
             const range = await records.get(getRangeName(conversationId));
             if (range === null) {

@@ -8,6 +8,7 @@ import { isRoomId } from './conversationIds';
 import { createPayloadSealer } from './envelopeCipher';
 
 const MAX_SEAL_ATTEMPT_COUNT = 3;
+const LARGE_FRAME_ENVELOPE_COUNT = 100;
 
 // The payload's other fields, a full padding block, the box's tag, and the envelope's own JSON.
 const ENVELOPE_OVERHEAD_BYTES = 1536;
@@ -41,7 +42,12 @@ export function createPayloadSender(dependencies) {
             return { type: 'send_refused', error_code: 'device_key_invalid' };
         }
         const roomKey = peerAccountId ? null : await roomStore.getRoomKey(conversationId);
-        const sealEnvelope = createPayloadSealer(crypto, roomKey ? { ...payload, room_key: roomKey } : payload);
+        const sealEnvelope = createPayloadSealer(crypto, {
+            ...payload,
+            // The payload may have been queued under a key that has since been revoked and replaced.
+            sender_key_id: identity.deviceKeyId,
+            ...(roomKey && { room_key: roomKey }),
+        });
 
         // The server demands an envelope for every key. A refused key gets one that nobody can open, so that one
         // member cannot stop a room by publishing a low-order key.
@@ -51,6 +57,10 @@ export function createPayloadSender(dependencies) {
                 recipientSharedKeys[index] ?? crypto.generateRandomBytes(BOX_KEY_BYTES),
             ),
         );
+        if (envelopes.length > LARGE_FRAME_ENVELOPE_COUNT) {
+            // Serialising the frame is one long step, so it gets a task of its own.
+            await adapters.clock.yieldToEventLoop();
+        }
         return connection.sendMessage({
             message_id: payload.message_id,
             conversation_id: conversationId,
@@ -96,7 +106,7 @@ export function createPayloadSender(dependencies) {
             }
             if (isRoomId(payload.conversation_id)) {
                 // A member removed while this device was offline must not be sealed to, even in a refused frame.
-                await roomSync.waitUntilIdle();
+                await roomSync.waitForPendingFetches();
             }
             for (let attemptCount = 0; attemptCount < MAX_SEAL_ATTEMPT_COUNT; attemptCount += 1) {
                 const answer = await sealAndSend(payload);

@@ -76,7 +76,8 @@ export function createRoomSync({ adapters: { clock }, api, events, connection, d
 
     return {
         scheduleSync: syncTask.trigger,
-        waitUntilIdle: syncTask.waitUntilIdle,
+        /** Resolves when the fetches begun so far have ended, whether or not they succeeded. */
+        waitForPendingFetches: () => runSerially(() => {}),
         stop: syncTask.stop,
         refreshRoom: roomId => runSerially(() => fetchRoom(roomId)),
 

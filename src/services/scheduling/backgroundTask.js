@@ -18,7 +18,6 @@ export function createBackgroundTask({ clock, run, onError }) {
     let isStopped = false;
     let failureCount = 0;
     let timer = null;
-    let latestRun = Promise.resolve();
 
     async function runOnce() {
         try {
@@ -61,15 +60,13 @@ export function createBackgroundTask({ clock, run, onError }) {
         if (isRunning) {
             isRerunRequested = true;
         } else if (!isStopped) {
-            latestRun = runUntilIdle();
+            runUntilIdle();
         }
     }
 
     return {
         trigger,
         isRunning: () => isRunning,
-        /** Resolves when the run in progress has ended, whether or not it succeeded. */
-        waitUntilIdle: () => latestRun,
         /** Prevents further runs. It does not wait for the run in progress, which may be waiting on the network. */
         stop() {
             isStopped = true;

@@ -139,6 +139,33 @@ describe('verification', () => {
     });
 });
 
+describe('signing in again after this device’s key was revoked', () => {
+    async function replaceKeyWithQueuedMessage() {
+        const { alice, bob, chatId } = await fixture.createChat();
+        await alice.waitForStatus((await alice.sendText(chatId, 'old key')).key, 'delivered');
+        alice.adapters.network.setOnline(false);
+        await alice.sendText(chatId, 'queued');
+        await alice.stop();
+        const { storage } = alice.adapters;
+        const renewedAlice = await fixture.addDevice(alice, { storage, revokedKeyIds: [alice.identity.deviceKeyId] });
+        return { renewedAlice, bob, chatId };
+    }
+
+    test('sends what was queued under the old key', async () => {
+        const { bob, chatId } = await replaceKeyWithQueuedMessage();
+
+        expect(await bob.waitForText(chatId, 'queued')).toBeTruthy();
+    });
+
+    test('raises no alert for the device itself', async () => {
+        const { contacts } = (await replaceKeyWithQueuedMessage()).renewedAlice.messenger;
+
+        await contacts.listOwnDevices();
+
+        expect(await contacts.getNewDeviceAlerts()).toEqual([]);
+    });
+});
+
 describe('the user’s own devices', () => {
     const waitForAlert = device => waitUntil(async () => (await device.messenger.contacts.getNewDeviceAlerts())[0]);
 

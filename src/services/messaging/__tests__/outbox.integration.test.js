@@ -39,7 +39,7 @@ test('50 messages queued offline arrive in order after a restart', async () => {
 
 test('a resend after a lost `sent` makes no duplicate', async () => {
     const { alice, bob, chatId } = await fixture.createChat();
-    alice.socket.filterIncoming = dropFrames('sent');
+    alice.socket.filterIncoming = frame => (['sent', 'receipt'].includes(frame.type) ? null : frame);
     await alice.sendText(chatId, 'first');
     await alice.sendText(chatId, 'second');
     await bob.waitForText(chatId, 'first');
@@ -49,6 +49,17 @@ test('a resend after a lost `sent` makes no duplicate', async () => {
     await bob.waitForText(chatId, 'second');
 
     expect(await bob.listTexts(chatId)).toEqual(['first', 'second']);
+});
+
+test('a receipt makes the resend after a lost `sent` unnecessary', async () => {
+    const { alice, chatId } = await fixture.createChat();
+    alice.socket.filterIncoming = dropFrames('sent');
+    await alice.waitForStatus((await alice.sendText(chatId, 'hello')).key, 'delivered');
+
+    alice.adapters.network.dropSockets();
+    await waitUntil(() => alice.messenger.outbox.isEmpty());
+
+    expect(alice.socket.listOutgoing('send')).toHaveLength(1);
 });
 
 test('a sender who was offline still gets "delivered"', async () => {

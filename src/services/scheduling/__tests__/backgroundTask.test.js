@@ -13,20 +13,20 @@ function startTask(run) {
 
 test('triggers during a run cause one more run', async () => {
     const run = jest.fn(async () => {});
-    const { task } = startTask(run);
+    const { clock, task } = startTask(run);
 
     task.trigger();
     task.trigger();
-    await task.waitUntilIdle();
+    await clock.advance(0);
 
     expect(run).toHaveBeenCalledTimes(2);
 });
 
 test('retries a failed run until it succeeds', async () => {
     const run = jest.fn().mockRejectedValueOnce(new Error()).mockRejectedValueOnce(new Error());
-    const { clock, task } = startTask(run);
+    const { clock } = startTask(run);
 
-    await task.waitUntilIdle();
+    await clock.advance(0);
     await clock.advance(60_000);
 
     expect(run).toHaveBeenCalledTimes(3);
@@ -34,8 +34,8 @@ test('retries a failed run until it succeeds', async () => {
 
 test('waits as long as the server asks', async () => {
     const run = jest.fn().mockRejectedValueOnce(new AppError('rate_limited', { retry_after_seconds: 90 }));
-    const { clock, task } = startTask(run);
-    await task.waitUntilIdle();
+    const { clock } = startTask(run);
+    await clock.advance(0);
 
     await clock.advance(89_999);
     expect(run).toHaveBeenCalledTimes(1);
@@ -45,7 +45,7 @@ test('waits as long as the server asks', async () => {
 
 test('leaves no timer once stopped', async () => {
     const { clock, task } = startTask(jest.fn().mockRejectedValue(new Error()));
-    await task.waitUntilIdle();
+    await clock.advance(0);
 
     task.stop();
 
