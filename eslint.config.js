@@ -86,6 +86,7 @@ module.exports = defineConfig([
             'no-restricted-properties': [
                 'error',
                 ...MISSING_ON_HERMES.map(restriction => ({ ...restriction, message: HERMES_MESSAGE })),
+                { property: 'throwIfAborted', message: "React Native's AbortSignal does not implement this." },
             ],
             'no-restricted-syntax': [
                 'error',

@@ -4,7 +4,7 @@ import { spawnSync } from 'node:child_process';
 import { SERVER_DIRECTORY } from '../paths';
 import { getDatabaseUrl } from '../server/database';
 
-const { status } = spawnSync('cargo', ['test', '--locked', ...process.argv.slice(2)], {
+const { status } = spawnSync('cargo', ['test', '--locked', '--workspace', ...process.argv.slice(2)], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, DATABASE_URL: getDatabaseUrl('postgres') },
     stdio: 'inherit',

@@ -58,6 +58,7 @@ export async function startTestServer({ environment } = {}) {
         /** Returns the statement's rows. */
         query: (sql, parameters) => queryDatabase(databaseUrl, sql, parameters),
         getLog: () => log,
+        getPid: () => serverProcess.pid,
         /** Ends the process with `signal`, and starts a new one on the same port and database. */
         async restart(signal = 'SIGTERM') {
             await serverProcess.stop(signal);
