@@ -68,7 +68,7 @@ test('Devices and blocked users', async ({ openDevice, server }) => {
     await openSetting(device, 'Devices');
     await capture(device, 'devices-offline');
     await device.setOnline(true);
-    await getButton(device, 'Retry').click();
+    await expect(getText(device, 'This device')).toBeVisible();
     await capture(device, 'devices');
     await device.page.getByRole('button', { name: 'Remove device' }).first().click();
     await capture(device, 'devices-confirmation');

@@ -5,6 +5,14 @@ import historyMessages from './errorMessages/history';
 import messagingMessages from './errorMessages/messaging';
 import notificationMessages from './errorMessages/notifications';
 
+const TRANSIENT_ERROR_CODES = [
+    'network_unreachable',
+    'timeout',
+    'request_timeout',
+    'rate_limited',
+    'server_busy',
+    'internal_error',
+];
 const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
 
 /** Error code to user-facing text, or to a function from the error's `details` to that text. */
@@ -39,7 +47,7 @@ export function hasErrorCode(error, ...codes) {
 
 /** True when the same request can succeed later with no change. */
 export function isTransientError(error) {
-    return hasErrorCode(error, 'network_unreachable', 'timeout', 'rate_limited', 'server_busy', 'internal_error');
+    return hasErrorCode(error, ...TRANSIENT_ERROR_CODES);
 }
 
 /** @param {{code?: string, details?: object} | null} error Any thrown value, or `{code}` for a stored code. */

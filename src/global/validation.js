@@ -8,8 +8,6 @@ import {
     CODE_PHRASE_MAX_LENGTH,
     CODE_PHRASE_MIN_LENGTH,
     FILE_NAME_MAX_LENGTH,
-    MAX_ATTACHMENT_BYTES,
-    MAX_TEXT_BYTES,
     PASSWORD_MAX_LENGTH,
     PASSWORD_MIN_LENGTH,
     ROOM_NAME_MAX_LENGTH,
@@ -22,6 +20,7 @@ const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/i;
 const BIDI_CONTROL_PATTERN = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const CONTROL_CHARACTER_PATTERN = /\p{Cc}/gu;
 const URL_SCHEME_PATTERN = /^[a-z][a-z0-9+.-]*:\/\//i;
+const FILE_EXTENSION_PATTERN = /\.[a-z0-9]{1,10}$/i;
 const DEFAULT_FILE_NAME = 'File';
 
 export { countGraphemes };
@@ -124,23 +123,9 @@ export function validateRoomId(text) {
 /** Returns display text, never a path. Pickers can report `null` as the name. */
 export function normalizeFileName(text) {
     const fileName = normalizeDisplayName(text ?? '').replace(/[/\\]/g, '_');
-    return truncateGraphemes(fileName, FILE_NAME_MAX_LENGTH) || DEFAULT_FILE_NAME;
-}
-
-export function normalizeMessageText(text) {
-    return text.trim();
-}
-
-export function validateMessageText(text, maxBytes = MAX_TEXT_BYTES) {
-    const byteCount = countUtf8Bytes(normalizeMessageText(text));
-    if (byteCount === 0) {
-        return 'Write a message';
-    }
-    return byteCount > maxBytes ? 'This message is too long' : undefined;
-}
-
-export function validateAttachmentSize(sizeBytes) {
-    return sizeBytes > MAX_ATTACHMENT_BYTES ? 'File too large (max 100 MB)' : undefined;
+    const extension = fileName.match(FILE_EXTENSION_PATTERN)?.[0] ?? '';
+    const stem = fileName.slice(0, fileName.length - extension.length);
+    return truncateGraphemes(stem, FILE_NAME_MAX_LENGTH - extension.length) + extension || DEFAULT_FILE_NAME;
 }
 
 /** @returns {string | null} The HTTP(S) origin that `text` names. The scheme defaults to HTTPS. */

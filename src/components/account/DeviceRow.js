@@ -1,4 +1,4 @@
-import { formatDate, formatTime } from '~/global/formatting';
+import { formatDate } from '~/global/formatting';
 
 import Fingerprint from '../Fingerprint';
 import ListRow from '../ListRow';
@@ -6,11 +6,7 @@ import ListRow from '../ListRow';
 /** The server stores no device names, so a device is known by its date and its fingerprint. */
 export default function DeviceRow({ device, ...rowProps }) {
     return (
-        <ListRow
-            icon="cellphone"
-            title={`Added ${formatDate(device.createdAt)}, ${formatTime(device.createdAt)}`}
-            {...rowProps}
-        >
+        <ListRow icon="cellphone" title={`Added ${formatDate(device.createdAt)}`} {...rowProps}>
             <Fingerprint value={device.fingerprint} color="textSecondary" isCompact />
         </ListRow>
     );

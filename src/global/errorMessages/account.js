@@ -10,6 +10,6 @@ export default {
     device_limit_reached: `You can use up to ${MAX_DEVICE_KEY_COUNT} devices. Remove one to add this one.`,
     locked_out: ({ remainingMs }) =>
         `Too many wrong passwords. Try again in ${formatRetryDelay(Math.ceil(remainingMs / 1000))}.`,
-    biometrics_locked_out: 'Too many tries. Use your password for now.',
-    biometrics_failed: 'That didn’t work. Try again or use your password.',
+    biometrics_locked_out: 'Biometrics are paused after too many tries.',
+    biometrics_failed: 'We couldn’t confirm it’s you. Try again.',
 };

@@ -8,6 +8,7 @@ export function formatRetryDelay(seconds) {
 export default {
     network_unreachable: 'Can’t reach the server. Check your connection and try again.',
     timeout: 'The server took too long to answer. Try again.',
+    request_timeout: 'Your connection is too slow right now. Try again.',
     unexpected_response: 'That doesn’t look like a Tacet server. Check the address and your connection.',
     invalid_request: 'The server couldn’t accept that. Check what you entered.',
     unauthorized: 'You’ve been signed out. Sign in again.',

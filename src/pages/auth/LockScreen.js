@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMutation } from '@tanstack/react-query';
 import { Formik } from 'formik';
@@ -51,6 +51,14 @@ export default function LockScreen({ navigation }) {
     const { remainingSeconds, refreshLockout } = useLockout();
     const isLockedOut = remainingSeconds > 0;
     const canPrompt = biometrics?.isEnabled && biometrics.status === 'available';
+    const isPasswordRequired = biometrics !== undefined && !canPrompt && !isLockedOut;
+    const passwordFieldRef = useRef(null);
+
+    useEffect(() => {
+        if (isPasswordRequired && navigation.isFocused()) {
+            passwordFieldRef.current.focus();
+        }
+    }, [isPasswordRequired, navigation]);
 
     async function unlock({ password }, { resetForm }) {
         try {
@@ -87,7 +95,7 @@ export default function LockScreen({ navigation }) {
                             />
                         )}
                         {promptError && !isLockedOut && <Banner tone="warning" text={getErrorMessage(promptError)} />}
-                        <CurrentPasswordField editable={!isLockedOut} />
+                        <CurrentPasswordField ref={passwordFieldRef} editable={!isLockedOut} />
                         <AppButton
                             label="Unlock"
                             isLoading={isSubmitting}

@@ -74,7 +74,7 @@ export default function NewDeviceStep({ credentials, hasHistory, devices: initia
             {devices.length > 0 && (
                 <ListSection
                     title="Lost a phone? Select it to remove it"
-                    footer="A removed device is signed out and gets no more messages."
+                    footer="A removed device gets no more messages."
                     style={styles.devices}
                 >
                     {devices.map(device => {

@@ -41,8 +41,8 @@ function SignUpFields() {
             <Banner
                 tone="warning"
                 icon="key-outline"
-                title="Nothing can be recovered"
-                text="Nobody can reset a forgotten password. If you lose this device, your password won’t bring back its key or its messages."
+                title="Your messages live on this device"
+                text="If you lose it, your password alone can’t recover its key or your messages."
             />
         </>
     );
@@ -54,7 +54,7 @@ export default function SignUpScreen() {
     return (
         <Form
             title="Create your account"
-            description="People find you only by your exact username."
+            description="Choose a password that you won’t forget. Nobody can reset it."
             initialValues={{ username: '', password: '', repeatedPassword: '' }}
             validate={values => ({ username: validateUsername(values.username), ...validateNewPasswordFields(values) })}
             onSubmit={({ username, password }) => account.signUp({ username, password })}

@@ -15,7 +15,7 @@ import { useServerUrl } from './useServerUrl';
 const MIN_HEIGHT_FOR_BENEFITS = 720;
 
 const BENEFITS = [
-    { icon: 'incognito', title: 'No phone number, no e-mail', text: 'A username and a password are all you need.' },
+    { icon: 'incognito', title: 'No phone number, no e-mail', text: 'Just a username and a password.' },
     { icon: 'lock-outline', title: 'End-to-end encrypted', text: 'Only the people in a chat can read it.' },
     { icon: 'cloud-off-outline', title: 'Nothing left behind', text: 'The server deletes what it has delivered.' },
 ];
@@ -48,7 +48,7 @@ export default function WelcomeScreen({ navigation, pendingLink }) {
         <HeroLayout
             symbol={<Mark size={88} />}
             title="Tacet"
-            description="Private chats, under any name you like."
+            description="Private, anonymous messaging."
             footer={
                 <>
                     <AppButton label="Sign up" onPress={() => openForm('SignUp')} />

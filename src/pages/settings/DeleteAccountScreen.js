@@ -68,8 +68,8 @@ export default function DeleteAccountScreen() {
             <CurrentPasswordField />
             <ConfirmDialog
                 isVisible={confirmation !== null}
-                title={`Delete ${username}?`}
-                message="This can’t be undone."
+                title="Delete your account?"
+                message={`${username} will be deleted for good. This can’t be undone.`}
                 confirmLabel="Delete"
                 isDestructive
                 onConfirm={() => confirmation?.resolve(true)}

@@ -1,4 +1,8 @@
-/** @import { DeviceKey, JoinRequest, Profile, Room, RoomSummary, Session } from './schema' */
+/**
+ * @import { BlockedAccount, DeviceKey, DeviceKeyRequest, JoinDecisionResult, JoinRequest, PasswordChangeRequest,
+ *     PendingJoinRequest, Profile, PushTokenRequest, Room, RoomPreview, RoomRequest, RoomSummary, Session,
+ *     SignInRequest, SignUpRequest, UsernameAvailability } from './schema'
+ */
 import { createHttpClient } from './createHttpClient';
 
 /** Template tag that encodes each interpolated value as one path segment. */
@@ -27,18 +31,19 @@ export function createApi({ token, ...options }) {
         getAuthorizationHeader,
         getHealth: () => http.get('/health'),
 
-        /** @returns {Promise<{is_available: boolean}>} */
+        /** @returns {Promise<UsernameAvailability>} */
         getUsernameAvailability: username => http.get(path`/usernames/${username}`),
-        /** @returns {Promise<Session>} */
+        /** @type {(body: SignUpRequest) => Promise<Session>} */
         createAccount: body => http.post('/accounts', body),
+        /** @param {PasswordChangeRequest} body */
         changePassword: body => http.put('/accounts/me/password', body),
         deleteAccount: password => http.delete('/accounts/me', { data: { password } }),
 
-        /** @returns {Promise<Session>} */
+        /** @type {(body: SignInRequest) => Promise<Session>} */
         createSession: body => http.post('/sessions', body),
         deleteSession: () => http.delete('/sessions/current'),
 
-        /** @returns {Promise<Session>} */
+        /** @type {(body: DeviceKeyRequest) => Promise<Session>} */
         createDeviceKey: body => http.post('/device-keys', body),
         /** @returns {Promise<DeviceKey[]>} */
         listDeviceKeys: () => http.get('/device-keys'),
@@ -49,18 +54,18 @@ export function createApi({ token, ...options }) {
         /** @returns {Promise<Profile>} Revoked keys included. */
         getProfile: accountId => http.get(path`/profiles/${accountId}`),
 
-        /** @returns {Promise<{account_id: string, username: string}[]>} */
+        /** @returns {Promise<BlockedAccount[]>} */
         listBlocks: () => http.get('/blocks'),
         blockAccount: accountId => http.put(path`/blocks/${accountId}`),
         unblockAccount: accountId => http.delete(path`/blocks/${accountId}`),
 
-        /** @returns {Promise<Room>} */
+        /** @type {(body: RoomRequest) => Promise<Room>} */
         createRoom: body => http.post('/rooms', body),
         /** @returns {Promise<RoomSummary[]>} */
         listRooms: () => http.get('/rooms'),
         /** @returns {Promise<Room>} */
         getRoom: roomId => http.get(path`/rooms/${roomId}`),
-        /** @returns {Promise<{has_code_phrase: boolean}>} */
+        /** @returns {Promise<RoomPreview>} */
         getRoomPreview: roomId => http.get(path`/rooms/${roomId}/preview`),
         setRoomCodePhrase: (roomId, codePhrase) =>
             http.put(path`/rooms/${roomId}/code-phrase`, { code_phrase: codePhrase }),
@@ -71,9 +76,9 @@ export function createApi({ token, ...options }) {
         /** @returns {Promise<JoinRequest>} */
         createJoinRequest: (roomId, codePhrase) =>
             http.post(path`/rooms/${roomId}/join-requests`, { code_phrase: codePhrase }),
-        /** @returns {Promise<(JoinRequest & {requester: Profile})[]>} */
+        /** @returns {Promise<PendingJoinRequest[]>} */
         listRoomJoinRequests: roomId => http.get(path`/rooms/${roomId}/join-requests`),
-        /** @returns {Promise<{decided_request_ids: string[]}>} */
+        /** @returns {Promise<JoinDecisionResult>} */
         decideJoinRequests: (roomId, requestIds, status) =>
             http.post(path`/rooms/${roomId}/join-decisions`, { request_ids: requestIds, status }),
         /** @returns {Promise<JoinRequest[]>} */
@@ -84,6 +89,7 @@ export function createApi({ token, ...options }) {
         getAttachmentDownloadUrl: attachmentId => serverUrl + path`/attachments/${attachmentId}`,
         confirmAttachment: attachmentId => http.post(path`/attachments/${attachmentId}/confirmation`),
 
+        /** @param {PushTokenRequest} body */
         setPushToken: body => http.put('/push-token', body),
         deletePushToken: () => http.delete('/push-token'),
         sendTestPush: () => http.post('/push-token/test'),

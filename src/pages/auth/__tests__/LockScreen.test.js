@@ -76,12 +76,12 @@ test('input is enabled again when the lockout ends', async () => {
     expect(screen.getByLabelText('Password')).toBeEnabled();
 });
 
-test('locked-out biometrics point to the password', async () => {
+test('locked-out biometrics are explained', async () => {
     await renderLock({ unlockWithBiometrics: () => Promise.reject(new AppError('biometrics_locked_out')) });
 
     await pressControl('Use fingerprint');
 
-    expect(await screen.findByText('Too many tries. Use your password for now.')).toBeOnTheScreen();
+    expect(await screen.findByText('Biometrics are paused after too many tries.')).toBeOnTheScreen();
 });
 
 test('Sign in is offered for a password that was changed elsewhere', async () => {
