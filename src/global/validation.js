@@ -128,6 +128,10 @@ export function normalizeFileName(text) {
     return truncateGraphemes(stem, FILE_NAME_MAX_LENGTH - extension.length) + extension || DEFAULT_FILE_NAME;
 }
 
+export function normalizeMessageText(text) {
+    return text.trim();
+}
+
 /** @returns {string | null} The HTTP(S) origin that `text` names. The scheme defaults to HTTPS. */
 export function normalizeServerUrl(text) {
     const address = text.trim();
