@@ -4,6 +4,7 @@ import { createExpiry } from '../history/expiry';
 import { createMessageReader } from '../history/messageReader';
 import { createMessageWriter } from '../history/messageWriter';
 import { createPayloadApplier } from '../history/payloadApplier';
+import { createReadPosition } from '../history/readPosition';
 import { createSearch } from '../search/search';
 import { createPreferences } from './preferences';
 import { createRecords } from './records';
@@ -38,7 +39,11 @@ export async function createLocalStore({ adapters, identity, events }) {
 
     return {
         records,
-        conversations: { ...conversations, remove: remover.removeConversation },
+        conversations: {
+            ...conversations,
+            ...createReadPosition({ records, conversations, reader }),
+            remove: remover.removeConversation,
+        },
         history: {
             ...reader,
             ...applier,

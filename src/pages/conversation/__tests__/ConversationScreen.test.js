@@ -30,6 +30,7 @@ test('an arriving message is shown and marked read', async () => {
 
 test('unread messages follow a divider', async () => {
     const fixture = await openConversationFixture();
+    await fixture.sendText('anyone there?');
     await fixture.receiveText('hello');
 
     await fixture.render(ConversationScreen);

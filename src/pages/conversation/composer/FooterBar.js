@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
     card: {
         gap: SPACING.xs,
         margin: SPACING.md,
-        marginTop: SPACING.xs,
+        marginTop: SPACING.sm,
         padding: SPACING.lg,
         borderRadius: RADIUS.sheet,
     },

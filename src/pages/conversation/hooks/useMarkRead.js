@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { useIsFocused } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
+import { useCallback, useEffect } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useSelector, useStore } from 'react-redux';
 
 import { showErrorToast } from '~/components/toast';
 import { useMessenger } from '~/store/hooks';
@@ -19,4 +19,22 @@ export function useMarkRead(conversationId, isLatestVisible) {
     }, [conversations, conversationId, isFocused, isLatestVisible, unreadCount]);
 
     return unreadCount;
+}
+
+/** Returns a list's `onViewableItemsChanged`, which marks messages read as the user scrolls past them. */
+export function useMarkViewedRead(conversationId) {
+    const store = useStore();
+    const navigation = useNavigation();
+    const { conversations } = useMessenger();
+
+    return useCallback(
+        ({ viewableItems }) => {
+            const sequences = viewableItems.map(({ item }) => item?.sequence).filter(Number.isInteger);
+            const hasUnread = selectConversation(store.getState(), conversationId)?.unreadCount > 0;
+            if (hasUnread && sequences.length > 0 && navigation.isFocused()) {
+                conversations.markReadThrough(conversationId, Math.max(...sequences)).catch(showErrorToast);
+            }
+        },
+        [store, navigation, conversations, conversationId],
+    );
 }

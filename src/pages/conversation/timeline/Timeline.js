@@ -1,20 +1,29 @@
 import { memo, useCallback, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import ErrorState from '~/components/ErrorState';
 import LoadingState from '~/components/LoadingState';
-import { openTimeline } from '~/store/actions/timeline';
+import { SPACING } from '~/global/theme';
+import { loadLatestMessages, openTimeline } from '~/store/actions/timeline';
 import { selectTimeline, timelineClosed } from '~/store/reducers/timeline';
 
 import { useConversationContext } from '../ConversationContext';
 import MessageList from './MessageList';
+import TimelineStart from './TimelineStart';
+
+function selectSummary(state, timelineId) {
+    const { status = 'loading', generation, entries, hasOlder, hasNewer } = selectTimeline(state, timelineId) ?? {};
+    return { status, generation, isEmpty: entries?.length === 0, hasMore: hasOlder || hasNewer };
+}
 
 function Timeline({ initialMessageKey }) {
     const dispatch = useDispatch();
     const { conversationId, timelineId } = useConversationContext();
-    const status = useSelector(state => selectTimeline(state, timelineId)?.status ?? 'loading');
-    const generation = useSelector(state => selectTimeline(state, timelineId)?.generation);
+    const { status, generation, isEmpty, hasMore } = useSelector(
+        state => selectSummary(state, timelineId),
+        shallowEqual,
+    );
 
     const loadTimeline = useCallback(() => {
         dispatch(openTimeline({ timelineId, conversationId, messageKey: initialMessageKey }));
@@ -24,6 +33,13 @@ function Timeline({ initialMessageKey }) {
         loadTimeline();
         return () => dispatch(timelineClosed({ timelineId }));
     }, [dispatch, loadTimeline, timelineId]);
+
+    // Expiry can remove every message of the window, which leaves no cursor to page from.
+    useEffect(() => {
+        if (isEmpty && hasMore) {
+            dispatch(loadLatestMessages(timelineId));
+        }
+    }, [dispatch, timelineId, isEmpty, hasMore]);
 
     return (
         <View style={styles.container}>
@@ -35,7 +51,12 @@ function Timeline({ initialMessageKey }) {
                     onRetry={loadTimeline}
                 />
             )}
-            {status === 'ready' && <MessageList key={generation} />}
+            {status === 'ready' && !isEmpty && <MessageList key={generation} />}
+            {status === 'ready' && isEmpty && !hasMore && (
+                <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.empty}>
+                    <TimelineStart />
+                </ScrollView>
+            )}
         </View>
     );
 }
@@ -44,4 +65,5 @@ export default memo(Timeline);
 
 const styles = StyleSheet.create({
     container: { flex: 1 },
+    empty: { flexGrow: 1, justifyContent: 'center', paddingBottom: SPACING.xxl },
 });

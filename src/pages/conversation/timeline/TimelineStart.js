@@ -10,7 +10,7 @@ import { RADIUS, SPACING } from '~/global/theme';
 import { useConversationContext } from '../ConversationContext';
 import { useConversation } from '../hooks/useConversation';
 
-/** The first row of every conversation, which is also its empty state. */
+/** The first row of every conversation. Centred by itself, it is the empty state. */
 export default function TimelineStart() {
     const { colors } = useAppTheme();
     const { conversationId, isRoom } = useConversationContext();
@@ -22,14 +22,14 @@ export default function TimelineStart() {
     return (
         <View style={styles.container}>
             <ConversationAvatar conversation={conversation} size={72} />
-            <AppText variant="title" align="center">
+            <AppText variant="title" align="center" style={styles.name}>
                 {getConversationName(conversation)}
             </AppText>
             <View style={[styles.note, { backgroundColor: colors.surface }]}>
                 <AppIcon name="lock" size={16} color="accent" />
                 <AppText variant="subhead" color="textSecondary" style={styles.noteText}>
                     {isRoom
-                        ? 'Only members can read what is said here. New members see no earlier messages.'
+                        ? 'Only members can read this room, from the moment they join.'
                         : 'Only the two of you can read what is said here. Not even the server can.'}
                 </AppText>
             </View>
@@ -45,10 +45,12 @@ const styles = StyleSheet.create({
         paddingTop: SPACING.xxl,
         paddingBottom: SPACING.sm,
     },
+    name: { alignSelf: 'stretch' },
     note: {
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACING.md,
+        width: '100%',
         maxWidth: 320,
         paddingHorizontal: SPACING.lg,
         paddingVertical: SPACING.md,

@@ -11,7 +11,7 @@ function canGroup(previousEntry, entry) {
 
 /**
  * Converts a timeline window to the list's rows, oldest first. Each row has a unique `key` and a `type`:
- * 'start', 'date' (with `time`), 'unread', 'notice' or 'message' (with `isFirstInGroup` and `isLastInGroup`).
+ * 'start', 'date' (with `time`), 'unread', 'notice' or 'message' (with `sequence`, `isFirstInGroup` and `isLastInGroup`).
  */
 export function buildTimelineItems({ entries, hasOlder, firstUnreadKey }) {
     const items = hasOlder ? [] : [{ type: 'start', key: 'start' }];
@@ -25,7 +25,8 @@ export function buildTimelineItems({ entries, hasOlder, firstUnreadKey }) {
             latestDay = day;
             items.push({ type: 'date', key: `date:${day}`, time: day });
         }
-        if (entry.key === firstUnreadKey) {
+        // Above the very first message a divider would separate nothing.
+        if (entry.key === firstUnreadKey && (index > 0 || hasOlder)) {
             items.push({ type: 'unread', key: 'unread' });
         }
         if (entry.isNotice) {
@@ -37,7 +38,13 @@ export function buildTimelineItems({ entries, hasOlder, firstUnreadKey }) {
         if (continuesGroup) {
             previousItem.isLastInGroup = false;
         }
-        items.push({ type: 'message', key: entry.key, isFirstInGroup: !continuesGroup, isLastInGroup: true });
+        items.push({
+            type: 'message',
+            key: entry.key,
+            sequence: entry.sequence,
+            isFirstInGroup: !continuesGroup,
+            isLastInGroup: true,
+        });
     });
     return items;
 }

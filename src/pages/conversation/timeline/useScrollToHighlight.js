@@ -8,8 +8,8 @@ import { useConversationContext } from '../ConversationContext';
 
 const HIGHLIGHT_DURATION_MS = 1800;
 
-/** Scrolls to the timeline's highlighted message, and ends the highlight after a moment. */
-export function useScrollToHighlight({ listRef, items, isAnimated }) {
+/** Calls `onScrollToMessage(messageKey)` for a newly highlighted message, and ends the highlight after a moment. */
+export function useScrollToHighlight(onScrollToMessage) {
     const dispatch = useDispatch();
     const { clock } = useAdapters();
     const { timelineId } = useConversationContext();
@@ -17,10 +17,7 @@ export function useScrollToHighlight({ listRef, items, isAnimated }) {
     // A list that mounts with a highlight already starts at that message.
     const previousKeyRef = useRef(highlightedKey);
 
-    const scrollToMessage = useEffectEvent(messageKey => {
-        const index = items.findIndex(item => item.key === messageKey);
-        listRef.current?.scrollToIndex({ index, viewPosition: 0.3, animated: isAnimated });
-    });
+    const scrollToMessage = useEffectEvent(onScrollToMessage);
 
     useEffect(() => {
         const hasChanged = highlightedKey !== previousKeyRef.current;
