@@ -19,8 +19,11 @@ export const TEST_SERVER_ENVIRONMENT = {
     TACET_RATE_SEND_PER_MINUTE: UNREACHABLE_RATE,
 };
 
-/** Starts the real server on a free port, with a new database that `stop` drops. */
-export async function startTestServer({ environment } = {}) {
+/**
+ * Starts the real server on a free port, with a new database that `stop` drops.
+ * `restoreData({databaseUrl, attachmentDirectory})` can fill both before the server starts.
+ */
+export async function startTestServer({ environment, restoreData } = {}) {
     const databaseName = `tacet_test_${randomBytes(8).toString('hex')}`;
     const databaseUrl = getDatabaseUrl(databaseName);
     await createDatabaseIfMissing(databaseName);
@@ -45,10 +48,14 @@ export async function startTestServer({ environment } = {}) {
         await rm(attachmentDirectory, { recursive: true, force: true });
     }
 
-    let serverProcess = await startProcess().catch(async error => {
+    let serverProcess;
+    try {
+        await restoreData?.({ databaseUrl, attachmentDirectory });
+        serverProcess = await startProcess();
+    } catch (error) {
         await removeData();
         throw error;
-    });
+    }
     const { url } = serverProcess;
 
     return {
