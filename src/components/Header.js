@@ -26,6 +26,7 @@ export default function Header({
 }) {
     const navigation = use(NavigationContext);
     const insets = useSafeAreaInsets();
+    const titleVariant = isLarge ? 'largeTitle' : 'title';
 
     return (
         <View style={[{ paddingTop: insets.top }, style]}>
@@ -38,7 +39,7 @@ export default function Header({
                     {!children && Boolean(title) && (
                         <AppText
                             role="heading"
-                            variant={isLarge ? 'largeTitle' : 'title'}
+                            variant={subtitle ? 'headline' : titleVariant}
                             numberOfLines={1}
                             maxFontSizeMultiplier={1.4}
                         >

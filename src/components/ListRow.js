@@ -30,6 +30,7 @@ export default function ListRow({
     ...touchableProps
 }) {
     const { colors } = useAppTheme();
+    const isSelectable = isSelected !== undefined;
     const rowStyle = [styles.row, disabled && styles.disabled, style];
 
     const content = (
@@ -50,7 +51,13 @@ export default function ListRow({
                 </AppText>
             )}
             {right}
-            {isSelected && <AppIcon name="check" size={22} color="accent" />}
+            {isSelectable && (
+                <AppIcon
+                    name={isSelected ? 'check-circle' : 'circle-outline'}
+                    size={22}
+                    color={isSelected ? 'accent' : 'outline'}
+                />
+            )}
             {hasChevron && <AppIcon name="chevron-right" size={22} color="outline" style={styles.chevron} />}
         </>
     );
@@ -74,7 +81,7 @@ export default function ListRow({
     if (!onPress) {
         return <View style={rowStyle}>{content}</View>;
     }
-    const radioProps = isSelected === undefined ? {} : { role: 'radio', 'aria-checked': isSelected };
+    const radioProps = isSelectable ? { role: 'radio', 'aria-checked': isSelected } : {};
     return (
         <Touchable onPress={onPress} disabled={disabled} style={rowStyle} {...radioProps} {...touchableProps}>
             {content}

@@ -23,6 +23,12 @@ export default function ProfileHeader({ avatar, title, subtitle, children }) {
 }
 
 const styles = StyleSheet.create({
-    header: { alignItems: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+    header: {
+        alignItems: 'center',
+        gap: SPACING.xs,
+        paddingHorizontal: SPACING.lg,
+        paddingTop: SPACING.sm,
+        paddingBottom: SPACING.xl,
+    },
     title: { alignSelf: 'stretch', marginTop: SPACING.sm },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -58,12 +59,15 @@ const TOAST_RENDERERS = {
 
 export default function ToastHost() {
     const insets = useSafeAreaInsets();
+    // The library's own keyboard avoidance works only on iOS, and an edge-to-edge Android window does not resize.
+    const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
     return (
         <Toast
             type="info"
             config={TOAST_RENDERERS}
             topOffset={insets.top + SPACING.sm}
-            bottomOffset={insets.bottom + BOTTOM_OFFSET}
+            bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
+            avoidKeyboard={false}
         />
     );
 }

@@ -22,7 +22,7 @@ export default function CreateRoomScreen({ navigation }) {
     return (
         <Form
             title="Create room"
-            description="Nobody gets in until an admin approves them. You’ll be the first admin."
+            description="You’ll be its admin. Nobody gets in until you approve them."
             initialValues={{ name: '', codePhrase: '' }}
             validate={validateValues}
             submitLabel="Create room"

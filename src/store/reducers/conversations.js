@@ -16,6 +16,8 @@ const selectListed = createSelector([state => state.byId], byId =>
         .sort(compareConversations),
 );
 
+const selectListedIds = createSelector([selectListed], conversations => conversations.map(({ id }) => id));
+
 const conversationsSlice = createSlice({
     name: 'conversations',
     initialState,
@@ -42,10 +44,12 @@ const conversationsSlice = createSlice({
         selectLoadStatus: state => state.loadStatus,
         /** Pinned conversations first, then the most recently active. */
         selectListedConversations: selectListed,
+        selectListedConversationIds: selectListedIds,
     },
 });
 
 export const { conversationsLoaded, conversationsLoadFailed, conversationChanged, conversationRemoved } =
     conversationsSlice.actions;
-export const { selectConversation, selectLoadStatus, selectListedConversations } = conversationsSlice.selectors;
+export const { selectConversation, selectLoadStatus, selectListedConversations, selectListedConversationIds } =
+    conversationsSlice.selectors;
 export default conversationsSlice;

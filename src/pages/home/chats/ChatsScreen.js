@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import AppButton from '~/components/AppButton';
 import AppText from '~/components/AppText';
@@ -19,7 +19,7 @@ import { RADIUS, SPACING } from '~/global/theme';
 import NotificationOffer from '~/pages/notifications/NotificationOffer';
 import { loadConversations } from '~/store/actions/conversations';
 import { useAdapters, useMessenger } from '~/store/hooks';
-import { selectListedConversations, selectLoadStatus } from '~/store/reducers/conversations';
+import { selectListedConversationIds, selectLoadStatus } from '~/store/reducers/conversations';
 
 import ConversationMenu from './ConversationMenu';
 import ConversationRow, { ROW_TEXT_INSET } from './ConversationRow';
@@ -53,7 +53,8 @@ export default function ChatsScreen({ navigation }) {
     const insets = useSafeAreaInsets();
     const now = useCurrentTime();
     const loadStatus = useSelector(selectLoadStatus);
-    const conversations = useSelector(selectListedConversations);
+    // Only a change of order renders the list; any other change renders one row.
+    const conversationIds = useSelector(selectListedConversationIds, shallowEqual);
     const [menu, setMenu] = useState(null);
 
     const openChat = useCallback(
@@ -70,7 +71,7 @@ export default function ChatsScreen({ navigation }) {
     const renderRow = useCallback(
         ({ item }) => (
             <ConversationRow
-                conversation={item}
+                conversationId={item}
                 now={now}
                 onPress={openChat}
                 onLongPress={openSheet}
@@ -94,14 +95,14 @@ export default function ChatsScreen({ navigation }) {
         if (loadStatus === 'loading') {
             return <LoadingState />;
         }
-        if (conversations.length === 0) {
+        if (conversationIds.length === 0) {
             return (
                 <ScrollView contentContainerStyle={[styles.emptyContent, contentPadding]}>
                     <ListHeader />
                     <EmptyState
                         illustration={<EmptyChatsIllustration />}
                         title="No chats yet — connect with someone"
-                        description="Swap QR codes or search for a username."
+                        description="Swap QR codes in person, or search for their username."
                     >
                         <AppButton
                             label="Find someone"
@@ -115,9 +116,9 @@ export default function ChatsScreen({ navigation }) {
         }
         return (
             <FlashList
-                data={conversations}
+                data={conversationIds}
                 renderItem={renderRow}
-                keyExtractor={conversation => conversation.id}
+                keyExtractor={id => id}
                 ItemSeparatorComponent={RowDivider}
                 ListHeaderComponent={ListHeader}
                 maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import AppIcon from '~/components/AppIcon';
 import AppText from '~/components/AppText';
@@ -9,6 +10,7 @@ import Tag from '~/components/Tag';
 import Touchable from '~/components/Touchable';
 import { formatCount, formatListTime, getConversationName } from '~/global/formatting';
 import { SPACING } from '~/global/theme';
+import { selectConversation } from '~/store/reducers/conversations';
 
 import { getConversationPreview } from './conversationPreview';
 import MessageRequestActions from './MessageRequestActions';
@@ -46,7 +48,12 @@ function getAccessibleName(conversation, preview, time) {
 }
 
 /** `onPress` and `onLongPress` receive the conversation ID, so that a list can pass the same functions to every row. */
-function ConversationRow({ conversation, now, onPress, onLongPress, onOpenMenu }) {
+function ConversationRow({ conversationId, now, onPress, onLongPress, onOpenMenu }) {
+    const conversation = useSelector(state => selectConversation(state, conversationId));
+    // FlashList can render a row once more after its conversation has been removed.
+    if (!conversation) {
+        return null;
+    }
     const { id, unreadCount, isMuted, isPinned, isRequest } = conversation;
     const preview = getConversationPreview(conversation);
     const time = formatListTime(conversation.lastMessageAt, now);

@@ -46,7 +46,7 @@ function describeRefusal({ status, serverUrl }, invite) {
             };
         case 'other_server':
             return {
-                icon: 'server-network',
+                icon: 'web',
                 tone: 'warning',
                 title: 'This invite is for another server',
                 description: `It only works with an account on ${serverUrl}. To use it, sign out and choose that server.`,
@@ -125,7 +125,7 @@ export default function ProfileScreen({ navigation, route }) {
 
     function renderContent() {
         if (error) {
-            return <ErrorState title="The code wasn’t checked" error={error} onRetry={() => refetch()} />;
+            return <ErrorState title="Couldn’t check the code" error={error} onRetry={() => refetch()} />;
         }
         if (!resolution || resolution.status === 'room') {
             return <LoadingState label="Checking the code…" />;

@@ -59,7 +59,7 @@ export default function UserSearchTab() {
 
     function renderResult(submitForm) {
         if (lookup.isError) {
-            return <ErrorState title="The search didn’t finish" error={lookup.error} onRetry={submitForm} />;
+            return <ErrorState title="Couldn’t search" error={lookup.error} onRetry={submitForm} />;
         }
         if (!lookup.isSuccess) {
             return <AppButton label="Find user" isLoading={lookup.isPending} onPress={submitForm} />;
@@ -88,7 +88,7 @@ export default function UserSearchTab() {
                     <FormField
                         name="username"
                         label="Username"
-                        hint="Type it exactly. Tacet never suggests or lists people."
+                        hint="Only an exact username is found."
                         autoFocus
                         autoCapitalize="none"
                         autoCorrect={false}

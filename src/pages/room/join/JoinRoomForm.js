@@ -31,7 +31,7 @@ export default function JoinRoomForm({ initialRoomId = '', onRequested }) {
         return (
             <FormScreen
                 title="Join room"
-                description="An admin reviews your request. If you get in, members will see your username."
+                description="If an admin lets you in, members will see your username."
                 footer={footer}
             >
                 <FormField
@@ -58,7 +58,7 @@ export default function JoinRoomForm({ initialRoomId = '', onRequested }) {
                 )}
                 {join.hasCodePhrase && (
                     <CodePhraseField
-                        hint="This room has one. Capital letters don’t matter."
+                        hint="Capital letters don’t matter."
                         error={join.errors.codePhrase}
                         autoFocus
                         onChangeText={join.clearErrors}

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 
 import AppButton from '~/components/AppButton';
-import AppIcon from '~/components/AppIcon';
 import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
 import Header from '~/components/Header';
@@ -31,18 +30,11 @@ export default function JoinRequestsScreen({ navigation, route }) {
     }
 
     function renderRequest({ item: request }) {
-        const isChecked = checkedIds.has(request.id);
         return (
             <RequesterRow
                 request={request}
                 role="checkbox"
-                aria-checked={isChecked}
-                right={
-                    <AppIcon
-                        name={isChecked ? 'check-circle' : 'circle-outline'}
-                        color={isChecked ? 'accent' : 'outline'}
-                    />
-                }
+                isSelected={checkedIds.has(request.id)}
                 onPress={() => toggleRequest(request.id)}
             />
         );

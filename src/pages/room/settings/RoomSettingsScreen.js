@@ -57,7 +57,7 @@ export default function RoomSettingsScreen({ navigation, route }) {
     const isAdmin = isMember && room.role === 'admin';
 
     return (
-        <Screen header={header} isScrollable style={styles.content}>
+        <Screen header={header} isScrollable>
             <ProfileHeader
                 avatar={<ConversationAvatar conversation={conversation} size={88} />}
                 title={getConversationName(conversation)}
@@ -116,7 +116,6 @@ export default function RoomSettingsScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-    content: { paddingTop: SPACING.sm },
     banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.lg },
     invite: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.lg },
 });
