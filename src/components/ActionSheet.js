@@ -32,5 +32,5 @@ export default function ActionSheet({ isVisible, onDismiss, title, header, actio
 }
 
 const styles = StyleSheet.create({
-    title: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+    title: { marginHorizontal: SPACING.lg, marginTop: SPACING.md, marginBottom: SPACING.sm },
 });
