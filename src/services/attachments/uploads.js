@@ -18,6 +18,9 @@ function parseAttachmentId({ status, body }) {
     if (status === 201 && typeof json?.id === 'string') {
         return json.id;
     }
+    if (status === 408) {
+        throw new AppError('timeout');
+    }
     // Without the server's error shape, the response came from a proxy or a captive portal.
     throw new AppError(json?.error_code ?? (status >= 500 ? 'server_busy' : 'unexpected_response'), { status });
 }
