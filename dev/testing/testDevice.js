@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { createApi } from '~/services/api/createApi';
+import { createAttachmentImporter } from '~/services/attachments';
 import { createMessenger } from '~/services/createMessenger';
 import { generateKeyPair } from '~/services/crypto/keyPair';
 
@@ -48,6 +49,7 @@ export async function startTestDevice({ adapters, identity }) {
     const unauthorizedReasons = [];
     const backgroundErrors = [];
     const api = createApi({ serverUrl, token, httpAdapter: request => adapters.network.httpAdapter(request) });
+    const attachmentImporter = createAttachmentImporter({ adapters });
     let isRunning = false;
 
     const device = {
@@ -67,6 +69,7 @@ export async function startTestDevice({ adapters, identity }) {
                 adapters,
                 api,
                 identity,
+                attachmentImporter,
                 runSystemDialog: openDialog => openDialog(),
                 onUnauthorized: reason => unauthorizedReasons.push(reason),
             });

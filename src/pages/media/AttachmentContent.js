@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     mediaFooter: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
     mediaError: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
     card: { paddingHorizontal: 10, paddingTop: 10 },
-    footer: { alignSelf: 'flex-end', paddingRight: 2, paddingBottom: 6 },
+    footer: { alignSelf: 'flex-end', paddingRight: 2, paddingBottom: SPACING.sm },
     // Shares the line of the voice message's duration.
-    voiceFooter: { marginTop: -SPACING.md },
+    voiceFooter: { marginTop: -SPACING.lg },
 });

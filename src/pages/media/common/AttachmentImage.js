@@ -26,7 +26,7 @@ export default function AttachmentImage({ attachment }) {
     const { kind, thumbhash } = attachment.content;
     const { uri } = useDecryptedUri(attachment, { isPoster: kind === 'video' });
     const placeholderUri = useMemo(() => decodeThumbhash(crypto, thumbhash), [crypto, thumbhash]);
-    const imageProps = { alt: '', cachePolicy: 'none', contentFit: 'cover', style: StyleSheet.absoluteFill };
+    const imageProps = { cachePolicy: 'none', contentFit: 'cover', style: StyleSheet.absoluteFill };
 
     return (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer, { backgroundColor: colors.outline }]}>

@@ -49,7 +49,7 @@ export default function DecryptedMedia({ attachment, onTap, onZoomChange }) {
         >
             <Image
                 accessible
-                alt="Photo"
+                accessibilityLabel="Photo"
                 source={{ uri }}
                 contentFit="contain"
                 cachePolicy="none"

@@ -47,7 +47,7 @@ export default function FileRow({ message, transfer, palette, detail, style, pre
             >
                 {!transfer.isRunning && control}
                 <View style={styles.text}>
-                    <AppText variant="label" color={palette.text} numberOfLines={2} ellipsizeMode="middle">
+                    <AppText variant="label" color={palette.text} numberOfLines={2}>
                         {content.file_name}
                     </AppText>
                     <AppText variant="caption" color={palette.secondary} style={styles.status}>

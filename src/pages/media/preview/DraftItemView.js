@@ -28,7 +28,7 @@ export default function DraftItemView({ item }) {
                 <IconBadge icon={local.isStored ? getFileIcon(content) : 'lock-outline'} />
             </View>
             {content.kind === 'file' && (
-                <AppText variant="headline" align="center" numberOfLines={3} ellipsizeMode="middle" style={styles.name}>
+                <AppText variant="headline" align="center" numberOfLines={3} style={styles.name}>
                     {content.file_name}
                 </AppText>
             )}
