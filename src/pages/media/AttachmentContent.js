@@ -13,7 +13,7 @@ import { useTransfer } from './hooks/useTransfer';
 import VoiceRow from './voice/VoiceRow';
 
 const MAX_WIDTH = 240;
-const MAX_WINDOW_FRACTION = 0.64;
+const MAX_WINDOW_FRACTION = 0.68;
 const MAX_HEIGHT_RATIO = 4 / 3;
 // A picture beyond these ratios is cropped, so that its controls and its time still fit.
 const MIN_ASPECT_RATIO = 9 / 16;
@@ -47,32 +47,31 @@ export default function AttachmentContent({ message, footer, onLongPress }) {
                 <VisualTile message={message} transfer={transfer} pressableProps={pressableProps} style={{ height }}>
                     {footer && <MediaBadge style={styles.mediaFooter}>{footer}</MediaBadge>}
                 </VisualTile>
-                <DownloadError message={message} palette={palette} style={[styles.mediaError, { width }]} />
+                <DownloadError
+                    message={message}
+                    palette={palette}
+                    style={[styles.error, styles.errorBelowMedia, { width }]}
+                />
             </View>
         );
     }
+    const Row = content.kind === 'voice' ? VoiceRow : FileRow;
     return (
-        <View style={[styles.card, { minWidth: maxWidth }]}>
-            <View style={{ width: maxWidth - 2 * styles.card.paddingHorizontal }}>
-                {content.kind === 'voice' ? <VoiceRow {...rowProps} /> : <FileRow {...rowProps} />}
-                <DownloadError message={message} palette={palette} />
-            </View>
-            {footer && (
-                <View
-                    style={[styles.footer, content.kind === 'voice' && !local.downloadErrorCode && styles.voiceFooter]}
-                >
-                    {footer}
-                </View>
-            )}
+        <View style={{ minWidth: maxWidth }}>
+            <Row
+                {...rowProps}
+                footer={footer}
+                style={[styles.row, !footer && styles.rowAboveCaption, { width: maxWidth }]}
+            />
+            <DownloadError message={message} palette={palette} style={[styles.error, { width: maxWidth }]} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     mediaFooter: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
-    mediaError: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
-    card: { paddingHorizontal: 10, paddingTop: 10 },
-    footer: { alignSelf: 'flex-end', paddingRight: 2, paddingBottom: SPACING.sm },
-    // Shares the line of the voice message's duration.
-    voiceFooter: { marginTop: -SPACING.lg },
+    row: { paddingLeft: SPACING.sm, paddingRight: SPACING.md, paddingVertical: SPACING.sm },
+    rowAboveCaption: { paddingBottom: 0 },
+    error: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+    errorBelowMedia: { paddingTop: SPACING.sm },
 });

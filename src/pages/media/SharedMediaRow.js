@@ -8,7 +8,7 @@ export default function SharedMediaRow({ conversationId }) {
         <ListRow
             icon="image-multiple-outline"
             title="Shared media"
-            description="Photos, videos, files and voice"
+            description="Photos, videos and files"
             hasChevron
             onPress={() => navigation.navigate('SharedMedia', { conversationId })}
         />

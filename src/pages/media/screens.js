@@ -4,7 +4,8 @@ import SharedMediaScreen from './shared/SharedMediaScreen';
 import MediaViewerScreen from './viewer/MediaViewerScreen';
 
 // The swipe-back gesture would compete with paging and with panning a zoomed photo.
-const MEDIA_OPTIONS = { animation: 'fade', gestureEnabled: false };
+// The conversation beneath stays attached, so that it can scroll to what is sent.
+const MEDIA_OPTIONS = { animation: 'fade', gestureEnabled: false, detachPreviousScreen: false };
 
 export default [
     { name: 'MediaViewer', component: MediaViewerScreen, options: MEDIA_OPTIONS },

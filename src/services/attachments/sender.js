@@ -31,22 +31,21 @@ export function createSender(dependencies) {
 
     async function storeResult(transaction, { fileId, conversationId, messageKey, content, result }) {
         const local = { fileId, isStored: true, poster: result.poster };
-        if (messageKey === null) {
-            const { draft } = await conversations.get(conversationId, transaction);
+        const conversation = await conversations.get(conversationId, transaction);
+        const message = messageKey && (await history.getMessage(messageKey, transaction));
+        if (message?.type === 'attachment') {
+            await history.patchMessage(transaction, messageKey, {
+                content: { ...message.content, ...result.content },
+                local: { ...message.local, ...local },
+            });
+        } else if (conversation && !messageKey) {
             const item = { content: { ...content, ...result.content }, local };
-            const attachments = [...(draft?.attachments ?? []), item];
+            const attachments = [...(conversation.draft?.attachments ?? []), item];
             await conversations.patchDraft(transaction, conversationId, { attachments });
-            return;
-        }
-        const message = await history.getMessage(messageKey, transaction);
-        if (message?.type !== 'attachment') {
+        } else {
+            // The message was deleted, or the account's data was erased, during the import.
             await fileDeletions.add(transaction, fileId);
-            return;
         }
-        await history.patchMessage(transaction, messageKey, {
-            content: { ...message.content, ...result.content },
-            local: { ...message.local, ...local },
-        });
     }
 
     async function storeEntry(fileId) {

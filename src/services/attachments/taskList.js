@@ -39,7 +39,7 @@ export function createTaskList({ recordName, records, runTask }) {
 
         async add(transaction, task) {
             transaction.set(recordName, [...((await transaction.get(recordName)) ?? []), task]);
-            transaction.afterCommit(flush);
+            transaction.afterCommit(flush, recordName);
         },
 
         stop() {

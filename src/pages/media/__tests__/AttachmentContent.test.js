@@ -12,7 +12,7 @@ async function renderContent(message, options) {
     return result;
 }
 
-const press = name => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const press = name => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 
 test('a stored photo opens in the viewer', async () => {
     const message = createAttachmentMessage('image');
@@ -74,7 +74,7 @@ test('an upload shows its progress and can be cancelled', async () => {
     const { attachments } = await renderContent(message, {
         transfers: { progressByMessageKey: { [message.key]: 0.4 } },
     });
-    expect(screen.getByText('Uploading 40%')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Uploading 40%/ })).toBeOnTheScreen();
 
     await press('Cancel upload');
 
@@ -90,7 +90,7 @@ test('a file that was sent during its import shows the encryption progress', asy
 
     await renderContent(message, { transfers: { imports } });
 
-    expect(screen.getByText('Encrypting 25%')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Encrypting 25%/ })).toBeOnTheScreen();
 });
 
 test.each([

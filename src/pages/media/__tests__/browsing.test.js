@@ -46,5 +46,5 @@ test('shared media lists a file only under Files', async () => {
 
     fireEvent.press(screen.getByRole('tab', { name: 'Files' }));
 
-    expect(await screen.findByText('Lease.pdf')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Open Lease/ })).toBeOnTheScreen();
 });

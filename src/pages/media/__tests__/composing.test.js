@@ -12,7 +12,7 @@ const Recorder = () => <VoiceRecorder conversationId={CONVERSATION_ID} onActiveC
 const DraftBar = () => <DraftAttachmentsBar conversationId={CONVERSATION_ID} />;
 const Attach = () => <AttachButton conversationId={CONVERSATION_ID} />;
 
-const press = name => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const press = name => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 const createDraft = (...kinds) => ({ draft: { attachments: kinds.map(kind => createAttachmentMessage(kind)) } });
 
 function createRecordingMock() {

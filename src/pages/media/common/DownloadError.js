@@ -1,8 +1,5 @@
-import { StyleSheet } from 'react-native';
-
 import AppText from '~/components/AppText';
 import { getErrorMessage } from '~/global/errors';
-import { SPACING } from '~/global/theme';
 
 /** Says why a message's download failed, and renders nothing when it has not. */
 export default function DownloadError({ message, palette, style }) {
@@ -11,12 +8,8 @@ export default function DownloadError({ message, palette, style }) {
         return null;
     }
     return (
-        <AppText variant="caption" color={palette.error} style={[styles.text, style]}>
+        <AppText variant="caption" color={palette.error} style={style}>
             {getErrorMessage({ code })}
         </AppText>
     );
 }
-
-const styles = StyleSheet.create({
-    text: { paddingTop: SPACING.sm },
-});

@@ -1,18 +1,20 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import ActionSheet from '~/components/ActionSheet';
 import AppText from '~/components/AppText';
+import Touchable from '~/components/Touchable';
 import { SPACING } from '~/global/theme';
 
 import { useFileExport } from '../hooks/useFileExport';
 import { getFileIcon } from './fileIcons';
 import { describeFile, describeProgress } from './labels';
 import RoundControl from './RoundControl';
+import StatusLine from './StatusLine';
 import TransferControl from './TransferControl';
 
 /** A file's icon, name and size. A tap downloads it, or offers to open or save it once it is stored. */
-export default function FileRow({ message, transfer, palette, detail, style, pressableProps }) {
+export default function FileRow({ message, transfer, palette, detail, footer, style, pressableProps }) {
     const { share, save, isExporting } = useFileExport();
     const [sheetMessageKey, setSheetMessageKey] = useState(null);
     const { content, local } = message;
@@ -27,34 +29,26 @@ export default function FileRow({ message, transfer, palette, detail, style, pre
         }
     }
 
-    const control =
-        transfer.phase === 'stored' ? (
-            <RoundControl icon={getFileIcon(content)} tone={palette.control} />
-        ) : (
-            <TransferControl transfer={transfer} content={content} tone={palette.quietControl} isDecorative />
-        );
-
-    // The Cancel button stays outside the row's own button, where screen readers can reach it.
+    // The row's button lies behind its content, so that Cancel and the footer stay separate for screen readers.
     return (
         <View style={[styles.row, style]}>
-            {transfer.isRunning && control}
-            <Pressable
-                role="button"
+            <Touchable
                 aria-label={`${transfer.isDownloadable ? 'Download' : 'Open'} ${content.file_name}, ${status}`}
                 onPress={handlePress}
-                style={({ pressed }) => [styles.row, styles.button, pressed && styles.pressed]}
+                style={StyleSheet.absoluteFill}
                 {...pressableProps}
-            >
-                {!transfer.isRunning && control}
-                <View style={styles.text}>
-                    <AppText variant="label" color={palette.text} numberOfLines={2}>
-                        {content.file_name}
-                    </AppText>
-                    <AppText variant="caption" color={palette.secondary} style={styles.status}>
-                        {status}
-                    </AppText>
-                </View>
-            </Pressable>
+            />
+            {transfer.phase === 'stored' ? (
+                <RoundControl icon={getFileIcon(content)} tone={palette.control} />
+            ) : (
+                <TransferControl transfer={transfer} content={content} tone={palette.quietControl} isDecorative />
+            )}
+            <View style={styles.text}>
+                <AppText aria-hidden variant="label" color={palette.text} numberOfLines={2}>
+                    {content.file_name}
+                </AppText>
+                <StatusLine text={status} palette={palette} footer={footer} isTextHidden />
+            </View>
             <ActionSheet
                 isVisible={sheetMessageKey === message.key}
                 onDismiss={() => setSheetMessageKey(null)}
@@ -70,8 +64,5 @@ export default function FileRow({ message, transfer, palette, detail, style, pre
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md - 2 },
-    button: { flex: 1, minHeight: 44 },
-    pressed: { opacity: 0.7 },
-    text: { flex: 1 },
-    status: { fontVariant: ['tabular-nums'] },
+    text: { flex: 1, gap: SPACING.xs, pointerEvents: 'none' },
 });

@@ -20,9 +20,9 @@ export default function SharedItem({ message, now }) {
     const Row = message.content.kind === 'voice' ? VoiceRow : FileRow;
     const detail = `${message.isOutgoing ? 'You' : message.senderUsername} · ${formatListTime(message.sentAt, now)}`;
     return (
-        <View style={styles.row}>
-            <Row message={message} transfer={transfer} palette={DEFAULT_PALETTE} detail={detail} />
-            <DownloadError message={message} palette={DEFAULT_PALETTE} />
+        <View>
+            <Row message={message} transfer={transfer} palette={DEFAULT_PALETTE} detail={detail} style={styles.row} />
+            <DownloadError message={message} palette={DEFAULT_PALETTE} style={styles.error} />
         </View>
     );
 }
@@ -30,4 +30,5 @@ export default function SharedItem({ message, now }) {
 const styles = StyleSheet.create({
     tile: { aspectRatio: 1, margin: 1 },
     row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+    error: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -17,7 +17,13 @@ export default function RecordingReview({ item }) {
     return (
         <ComposerPill>
             <IconButton {...getPlayButtonProps(player)} color="accent" disabled={isDisabled} />
-            <SeekBar content={item.content} player={player} palette={DEFAULT_PALETTE} isDisabled={isDisabled} />
+            <SeekBar
+                content={item.content}
+                player={player}
+                palette={DEFAULT_PALETTE}
+                isDisabled={isDisabled}
+                style={styles.seekBar}
+            />
             <AppText variant="label" color="textSecondary" style={styles.time}>
                 {formatPlaybackTime(item.content, player)}
             </AppText>
@@ -26,5 +32,6 @@ export default function RecordingReview({ item }) {
 }
 
 const styles = StyleSheet.create({
+    seekBar: { flex: 1 },
     time: { marginLeft: SPACING.md, fontVariant: ['tabular-nums'] },
 });

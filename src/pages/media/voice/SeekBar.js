@@ -7,12 +7,14 @@ import { resampleWaveform } from '~/services/attachments/voiceRecording';
 
 import Waveform, { BAR_PITCH } from './Waveform';
 
+const HEIGHT = 28;
+const HIT_SLOP = { top: (MIN_TOUCH_SIZE - HEIGHT) / 2, bottom: (MIN_TOUCH_SIZE - HEIGHT) / 2 };
 const SEEK_STEP_MS = 5000;
 const SEEK_STEPS_MS = { increment: SEEK_STEP_MS, decrement: -SEEK_STEP_MS };
 const ACCESSIBILITY_ACTIONS = Object.keys(SEEK_STEPS_MS).map(name => ({ name }));
 
 /** A voice message's waveform. A tap seeks to that position; a drag is left to swipe-to-reply and scrolling. */
-export default function SeekBar({ content, player, palette, isDisabled, onLongPress, style, children }) {
+export default function SeekBar({ content, player, palette, isDisabled, onLongPress, style }) {
     const [width, setWidth] = useState(0);
     const pressedX = useRef(0);
     const durationMs = content.duration_ms ?? 0;
@@ -30,6 +32,7 @@ export default function SeekBar({ content, player, palette, isDisabled, onLongPr
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={event => seekTo(player.positionMs + SEEK_STEPS_MS[event.nativeEvent.actionName])}
             disabled={isDisabled}
+            hitSlop={HIT_SLOP}
             onLayout={event => setWidth(event.nativeEvent.layout.width)}
             onPressIn={event => {
                 pressedX.current = event.nativeEvent.locationX ?? 0;
@@ -39,11 +42,10 @@ export default function SeekBar({ content, player, palette, isDisabled, onLongPr
             style={[styles.seekBar, style]}
         >
             <Waveform levels={levels} playedFraction={player.positionMs / durationMs} palette={palette} />
-            {children}
         </Pressable>
     );
 }
 
 const styles = StyleSheet.create({
-    seekBar: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+    seekBar: { justifyContent: 'center', height: HEIGHT },
 });

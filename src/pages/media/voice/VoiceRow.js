@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '~/components/AppText';
 import { SPACING } from '~/global/theme';
 
 import RoundControl from '../common/RoundControl';
+import StatusLine from '../common/StatusLine';
 import TransferControl from '../common/TransferControl';
 import { formatPlaybackTime, getPlayButtonProps } from './playbackLabels';
 import SeekBar from './SeekBar';
 import { useVoicePlayer } from './useVoicePlayer';
 
 /** A voice message with its play button, waveform and time. */
-export default function VoiceRow({ message, transfer, palette, detail, style, pressableProps = {} }) {
+export default function VoiceRow({ message, transfer, palette, detail, footer, style, pressableProps = {} }) {
     const player = useVoicePlayer(message);
     const { content } = message;
     const { onLongPress } = pressableProps;
@@ -28,22 +28,25 @@ export default function VoiceRow({ message, transfer, palette, detail, style, pr
                     onLongPress={onLongPress}
                 />
             )}
-            <SeekBar
-                content={content}
-                player={player}
-                palette={palette}
-                isDisabled={!isPlayable}
-                onLongPress={onLongPress}
-            >
-                <AppText variant="caption" color={palette.secondary} numberOfLines={1} style={styles.time}>
-                    {[formatPlaybackTime(content, player), detail].filter(Boolean).join(' · ')}
-                </AppText>
-            </SeekBar>
+            <View style={styles.track}>
+                <SeekBar
+                    content={content}
+                    player={player}
+                    palette={palette}
+                    isDisabled={!isPlayable}
+                    onLongPress={onLongPress}
+                />
+                <StatusLine
+                    text={[formatPlaybackTime(content, player), detail].filter(Boolean).join(' · ')}
+                    palette={palette}
+                    footer={footer}
+                />
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md - 2 },
-    time: { marginTop: SPACING.xs, fontVariant: ['tabular-nums'], pointerEvents: 'none' },
+    track: { flex: 1 },
 });

@@ -1,9 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 
 import { showErrorToast } from '~/components/toast';
 import { useAdapters, useMessenger, useMessengerEvent } from '~/store/hooks';
 
-/** Emitted on the messenger's events with the new owner of the audio, so that every other player pauses. */
+/** Emitted on the messenger's events with the new owner of the audio, so that other players and the recorder stop. */
 export const AUDIO_CLAIMED_EVENT = 'audioClaimed';
 
 const IDLE_STATUS = { isPlaying: false, positionMs: 0 };
@@ -28,12 +29,13 @@ export function useVoicePlayer(attachment) {
     const { attachments, events } = useMessenger();
     const [status, setStatus] = useState(IDLE_STATUS);
     const playbackRef = useRef(null);
+    const isFocused = useIsFocused();
 
-    function closePlayback() {
+    const closePlayback = useCallback(() => {
         playbackRef.current?.close();
         playbackRef.current = null;
         setStatus(IDLE_STATUS);
-    }
+    }, []);
 
     function handleStatus({ isPlaying, positionMs, isFinished }) {
         if (isFinished) {
@@ -70,7 +72,7 @@ export function useVoicePlayer(attachment) {
     }
 
     useMessengerEvent(AUDIO_CLAIMED_EVENT, owner => owner !== playbackRef && playbackRef.current && pause());
-    useEffect(() => closePlayback, [attachment.local.fileId]);
+    useEffect(() => closePlayback, [closePlayback, attachment.local.fileId, isFocused]);
 
     return { ...status, play, pause, seekTo };
 }

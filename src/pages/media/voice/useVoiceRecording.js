@@ -2,7 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 
 import { showErrorToast } from '~/components/toast';
-import { useAdapters, useMessenger } from '~/store/hooks';
+import { useAdapters, useMessenger, useMessengerEvent } from '~/store/hooks';
 
 import { AUDIO_CLAIMED_EVENT } from './useVoicePlayer';
 
@@ -26,6 +26,8 @@ export function useVoiceRecording(conversationId, { onMicrophoneDenied }) {
             };
         }, []),
     );
+
+    useMessengerEvent(AUDIO_CLAIMED_EVENT, () => recordingRef.current?.stop());
 
     async function record() {
         events.emit(AUDIO_CLAIMED_EVENT, recordingRef);
