@@ -28,8 +28,9 @@ pub async fn purge_account(pool: &PgPool, account_id: Uuid, key_ids: &[Uuid]) ->
     // Envelopes go first: once they are gone, no `ack` can queue another receipt for the account.
     sqlx::query!(
         "WITH deleted_marks AS (DELETE FROM full_queues WHERE sender_id = $1),
-             deleted_pushes AS (DELETE FROM pending_pushes WHERE account_id = $1)
-         DELETE FROM envelopes WHERE sender_id = $1",
+             deleted_envelopes AS (DELETE FROM envelopes WHERE sender_id = $1 RETURNING message_id)
+         DELETE FROM pending_pushes
+         WHERE account_id = $1 OR subject_id IN (SELECT message_id FROM deleted_envelopes)",
         account_id,
     )
     .execute(pool)

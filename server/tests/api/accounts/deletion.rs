@@ -1,6 +1,8 @@
 use chrono::TimeDelta;
 use reqwest::Method;
 use serde_json::json;
+use tacet_server::delivery::derive_direct_conversation_id;
+use tacet_server::sessions::generate_token;
 
 use crate::helpers::{
     TestApp, TestRoom, TestUser, build_direct_send, generate_registration, wait_until,
@@ -8,6 +10,10 @@ use crate::helpers::{
 
 /// Gives `alice` a row in every table, in both directions where there are two.
 async fn populate_tables(app: &TestApp, alice: &TestUser, bob: &TestUser) {
+    for user in [alice, bob] {
+        let body = json!({ "token": generate_token(), "platform": "android" });
+        user.put("/push-token", &body).await.expect_status(204);
+    }
     let own_room = TestRoom::create(alice, None).await;
     own_room.add_member(bob).await;
     let joined_room = TestRoom::create(bob, None).await;
@@ -56,8 +62,10 @@ async fn after_deletion_only_the_username_reservation_refers_to_the_account() {
     alice.delete_account().await;
 
     let dump = app.dump_tables().await;
-    assert!(!dump.contains(&alice.account_id.to_string()), "{dump}");
-    assert!(!dump.contains(&alice.device_key_id.to_string()), "{dump}");
+    let conversation_id = derive_direct_conversation_id(alice.account_id, bob.account_id);
+    for id in [alice.account_id, alice.device_key_id, conversation_id] {
+        assert!(!dump.contains(&id.to_string()), "{id} is in: {dump}");
+    }
     let rows_with_username: Vec<&str> = dump.lines().filter(|row| row.contains("alice")).collect();
     assert!(matches!(rows_with_username[..], [row] if row.starts_with("username_reservations")));
 }
