@@ -3,6 +3,7 @@
 use reqwest::{Method, header};
 use serde_json::{Value, json};
 use tacet_server::openapi::generate_json;
+use tacet_server::sessions::generate_token;
 use uuid::Uuid;
 
 use crate::helpers::{ApiResponse, PASSWORD, TestApp, TestRoom, generate_registration};
@@ -78,6 +79,8 @@ fn build_valid_body() -> Value {
     body["request_ids"] = json!([]);
     body["status"] = json!("approved");
     body["role"] = json!("admin");
+    body["token"] = json!(generate_token());
+    body["platform"] = json!("android");
     body
 }
 
