@@ -1,7 +1,8 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { Portal } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
+import { hideToast } from '~/components/toast';
 import { useAdapters } from '~/store/hooks';
 import { selectSession } from '~/store/reducers/session';
 
@@ -14,6 +15,13 @@ import CoverScreen from './CoverScreen';
 function PrivacyCover() {
     const { appState } = useAdapters();
     const isActive = useSyncExternalStore(appState.subscribe, appState.getState) === 'active';
+
+    // Toasts are drawn above every portal, and one can hold message text.
+    useEffect(() => {
+        if (!isActive) {
+            hideToast();
+        }
+    }, [isActive]);
 
     return isActive ? null : (
         <Portal>

@@ -104,6 +104,10 @@ export function createSession({ adapters, secrets, events, foreground, attachmen
     /** Saves the `items` of a successful sign-up or sign-in, makes that account the current one and unlocks it. */
     function begin(newNamespace, items) {
         return runTransition(async () => {
+            // The app can be unlocked by other means while a sign-in waits for the server.
+            if (messenger) {
+                await detachMessenger({ phase: 'locked' })();
+            }
             await secrets.save(newNamespace, items);
             await secrets.setCurrentNamespace(newNamespace);
             namespace = newNamespace;

@@ -141,6 +141,16 @@ test('a late 401 for an earlier session leaves the new one signed in', async () 
     expect(getPhase(await restartApp(app))).toBe('locked');
 });
 
+test('a sign-in that completes after an unlock stops the first messenger', async () => {
+    const { app, credentials } = await signUp();
+    const stopFirstMessenger = jest.spyOn(app.getMessenger(), 'stop');
+
+    await app.account.signIn(credentials);
+
+    expect(stopFirstMessenger).toHaveBeenCalledTimes(1);
+    expect(getPhase(app)).toBe('unlocked');
+});
+
 test('another account cannot sign in over a locked one', async () => {
     const { credentials: otherCredentials } = await signUp();
     const { app } = await signUp();
