@@ -137,6 +137,19 @@ test('a cancelled prompt is not repeated when the app becomes active again', asy
     expect(screen.getByText('Tacet is locked')).toBeOnTheScreen();
 });
 
+test('a launch in the background reads no secret until the app is opened', async () => {
+    await seedDevice();
+    adapters.appState.setState('background');
+    const getSecret = jest.spyOn(adapters.secureStorage, 'get');
+    render(<App adapters={adapters} />);
+    await act(adapters.clock.yieldToEventLoop);
+    expect(getSecret).not.toHaveBeenCalled();
+
+    await setAppState('active');
+
+    expect(await findText('Tacet is locked')).toBeOnTheScreen();
+});
+
 test('a storage failure at launch deletes nothing and can be retried', async () => {
     await seedDevice();
     jest.spyOn(adapters.secureStorage, 'get').mockRejectedValueOnce(new Error('keychain is unavailable'));

@@ -74,6 +74,7 @@ test('Devices and blocked users', async ({ openDevice, server }) => {
     await capture(device, 'devices-confirmation');
     await getButton(device, 'Cancel').click();
     await goBack(device);
+    await getText(device, 'Security').scrollIntoViewIfNeeded();
     await capture(device, 'settings-not-enrolled');
 
     await openRow(device, 'Blocked users');

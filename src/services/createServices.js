@@ -46,6 +46,8 @@ export function createServices(adapters) {
 
     /** Leaves the loading phase. It can be called again after a failure. */
     async function start() {
+        // iOS also launches the app for background tasks, when the keychain may be locked.
+        await foreground.waitForForeground();
         stopLock ??= lock.start();
         await settings.load();
         await Promise.all([

@@ -5,7 +5,6 @@ import { useMutation } from '@tanstack/react-query';
 import DeviceRow from '~/components/account/DeviceRow';
 import PointList from '~/components/account/PointList';
 import AppButton from '~/components/AppButton';
-import AppIcon from '~/components/AppIcon';
 import Banner from '~/components/Banner';
 import FormScreen from '~/components/FormScreen';
 import ListSection from '~/components/ListSection';
@@ -77,25 +76,15 @@ export default function NewDeviceStep({ credentials, hasHistory, devices: initia
                     footer="A removed device gets no more messages."
                     style={styles.devices}
                 >
-                    {devices.map(device => {
-                        const isSelected = selectedIds.includes(device.id);
-                        return (
-                            <DeviceRow
-                                key={device.id}
-                                device={device}
-                                role="checkbox"
-                                aria-checked={isSelected}
-                                onPress={() => toggleDevice(device.id)}
-                                right={
-                                    <AppIcon
-                                        name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                                        size={24}
-                                        color={isSelected ? 'accent' : 'textSecondary'}
-                                    />
-                                }
-                            />
-                        );
-                    })}
+                    {devices.map(device => (
+                        <DeviceRow
+                            key={device.id}
+                            device={device}
+                            role="checkbox"
+                            isSelected={selectedIds.includes(device.id)}
+                            onPress={() => toggleDevice(device.id)}
+                        />
+                    ))}
                 </ListSection>
             )}
         </FormScreen>

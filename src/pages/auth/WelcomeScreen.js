@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import PointList from '~/components/account/PointList';
 import AppButton from '~/components/AppButton';
@@ -6,6 +6,7 @@ import Banner from '~/components/Banner';
 import Mark from '~/components/Mark';
 import { parseInviteCode } from '~/global/inviteCodes';
 import { formatServerName } from '~/global/serverName';
+import { SPACING } from '~/global/theme';
 
 import EraseLocalDataButton from './EraseLocalDataButton';
 import HeroLayout from './HeroLayout';
@@ -70,7 +71,15 @@ export default function WelcomeScreen({ navigation, pendingLink }) {
                     onChooseServer={address => openServerForm({ address })}
                 />
             )}
-            {!invite && height / fontScale >= MIN_HEIGHT_FOR_BENEFITS && <PointList points={BENEFITS} />}
+            {!invite && height / fontScale >= MIN_HEIGHT_FOR_BENEFITS && (
+                <View style={styles.benefits}>
+                    <PointList points={BENEFITS} />
+                </View>
+            )}
         </HeroLayout>
     );
 }
+
+const styles = StyleSheet.create({
+    benefits: { alignSelf: 'center', width: '100%', maxWidth: 330, marginTop: SPACING.lg },
+});

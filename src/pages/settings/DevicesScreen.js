@@ -68,7 +68,7 @@ function DeviceSections({ devices, onRemoved }) {
             </ListSection>
             <ListSection
                 title="Other devices"
-                footer={`New messages reach all your devices. You can use up to ${MAX_DEVICE_KEY_COUNT}.`}
+                footer={`Messages reach all your devices, up to ${MAX_DEVICE_KEY_COUNT}.`}
             >
                 {otherDevices.map(device => (
                     <RemovableDeviceRow key={device.id} device={device} onRemoved={onRemoved} />

@@ -63,6 +63,20 @@ export function createForegroundMonitor({ appState, clock, config }) {
         };
     }
 
+    function waitForForeground() {
+        return new Promise(resolve => {
+            const unsubscribe = appState.subscribe(resolveIfForeground);
+            resolveIfForeground(appState.getState());
+
+            function resolveIfForeground(state) {
+                if (state !== 'background') {
+                    unsubscribe();
+                    resolve();
+                }
+            }
+        });
+    }
+
     /** Wraps a call that opens a picker, a share sheet, a permission dialog or the biometric prompt. */
     async function runSystemDialog(openDialog) {
         openDialogCount += 1;
@@ -73,5 +87,5 @@ export function createForegroundMonitor({ appState, clock, config }) {
         }
     }
 
-    return { start, hasUserLeft, runSystemDialog };
+    return { start, hasUserLeft, waitForForeground, runSystemDialog };
 }
