@@ -42,7 +42,7 @@ export default function ConversationHeader({ conversation, contact }) {
     const subtitle = CONNECTION_SUBTITLES[connectionState] ?? getSubtitle(conversation, contact);
 
     return (
-        <View style={[styles.container, { backgroundColor: colors.background, borderBottomColor: colors.divider }]}>
+        <View style={[styles.container, { borderBottomColor: colors.divider }]}>
             <Header>
                 <Touchable
                     aria-label={`${name}, ${subtitle.text}, ${isRoom ? 'Room settings' : 'Contact info'}`}
@@ -59,7 +59,7 @@ export default function ConversationHeader({ conversation, contact }) {
                             <AppText variant="headline" numberOfLines={1} style={styles.text}>
                                 {name}
                             </AppText>
-                            {contact?.isVerified && <AppIcon name="check-decagram" size={16} color="accent" />}
+                            {contact?.isVerified && <AppIcon name="shield-check" size={16} color="accent" />}
                             {conversation.isMuted && <AppIcon name="bell-off" size={14} color="textSecondary" />}
                         </View>
                         <View style={styles.line}>
@@ -78,8 +78,7 @@ export default function ConversationHeader({ conversation, contact }) {
 }
 
 const styles = StyleSheet.create({
-    // The timeline slides under the header when the keyboard opens.
-    container: { zIndex: 1, borderBottomWidth: StyleSheet.hairlineWidth },
+    container: { borderBottomWidth: StyleSheet.hairlineWidth },
     button: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -71,7 +71,7 @@ function ConversationView({ conversation, timelineId, initialMessageKey }) {
                 <ConversationHeader conversation={conversation} contact={contact} />
                 {/* A direct child of the screen: the keyboard overlap is computed from its offset in its parent. */}
                 <KeyboardAvoidingView
-                    behavior="translate-with-padding"
+                    behavior="padding"
                     style={[
                         styles.screen,
                         { marginBottom: insets.bottom, marginLeft: insets.left, marginRight: insets.right },

@@ -33,7 +33,7 @@ export default function TimerRow({ conversationId, isReadOnly = false }) {
             <ListRow
                 icon="timer-outline"
                 title="Disappearing messages"
-                description={needsAdmin ? 'Only admins can change this' : 'For everyone in this chat'}
+                description={needsAdmin ? 'Set by admins' : 'For new messages'}
                 value={formatTimer(expiresInSeconds)}
                 hasChevron={canChange}
                 onPress={canChange ? () => setIsSheetVisible(true) : undefined}

@@ -57,7 +57,7 @@ test('a room member who is not an admin cannot change the timer', async () => {
 
     await fixture.render(() => <TimerRow conversationId={fixture.conversationId} />);
 
-    expect(await screen.findByText('Only admins can change this')).toBeOnTheScreen();
+    expect(await screen.findByText('Set by admins')).toBeOnTheScreen();
     expect(screen.queryByRole('button')).toBeNull();
 });
 
@@ -66,7 +66,7 @@ test('Block takes a confirmation', async () => {
 
     await fixture.press(/^Block/);
     expect(fixture.contacts.block).not.toHaveBeenCalled();
-    fireEvent.press(within(screen.getByLabelText('Block marsh_fox?')).getByRole('button', { name: 'Block' }));
+    fireEvent.press(within(screen.getByLabelText('Block this person?')).getByRole('button', { name: 'Block' }));
     await fixture.waitForWrites();
 
     expect(fixture.contacts.block).toHaveBeenCalledWith(fixture.peer.accountId);

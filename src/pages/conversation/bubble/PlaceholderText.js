@@ -23,7 +23,7 @@ export default function PlaceholderText({ message, onOpenMenu }) {
             <View style={styles.icon}>
                 <AppIcon name={icon} size={16} color={secondary} />
             </View>
-            <TextWithFooter message={message} color={secondary} onOpenMenu={onOpenMenu}>
+            <TextWithFooter message={message} variant="subhead" color={secondary} onOpenMenu={onOpenMenu}>
                 {text}
             </TextWithFooter>
         </View>
@@ -32,5 +32,5 @@ export default function PlaceholderText({ message, onOpenMenu }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: SPACING.sm },
-    icon: { paddingTop: 3 },
+    icon: { paddingTop: 2 },
 });

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import AppText from '~/components/AppText';
 import { useAppTheme } from '~/components/ThemeProvider';
 import { describeMessage } from '~/global/formatting';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '~/global/theme';
+import { getAvatarColors, MIN_TOUCH_SIZE, RADIUS, SPACING } from '~/global/theme';
 import { revealMessage } from '~/store/actions/timeline';
 
 import { useConversationContext } from '../ConversationContext';
@@ -16,12 +16,14 @@ import { getBubbleColors, LONG_PRESS_DELAY_MS } from './bubbleStyle';
 /** The original of a reply. Its height is the same while loading, so the timeline does not shift. */
 export default function Quote({ messageKey, isOutgoing, onOpenMenu }) {
     const dispatch = useDispatch();
-    const { colors } = useAppTheme();
-    const { timelineId } = useConversationContext();
+    const { colors, dark } = useAppTheme();
+    const { timelineId, isRoom } = useConversationContext();
     const original = useQuotedMessage(messageKey);
     const bubbleColors = getBubbleColors(isOutgoing);
     const quoteStyle = [styles.quote, { backgroundColor: colors[bubbleColors.inset] }];
-    const bar = <View style={[styles.bar, { backgroundColor: colors[bubbleColors.link] }]} />;
+    const hasSenderColor = isRoom && !isOutgoing && original && !original.isOutgoing;
+    const senderColor = hasSenderColor ? getAvatarColors(original.senderAccountId, dark).foreground : null;
+    const bar = <View style={[styles.bar, { backgroundColor: senderColor ?? colors[bubbleColors.link] }]} />;
 
     if (!original) {
         return (
@@ -43,7 +45,11 @@ export default function Quote({ messageKey, isOutgoing, onOpenMenu }) {
             onLongPress={onOpenMenu}
         >
             {bar}
-            <AppText variant="captionMedium" color={bubbleColors.link} numberOfLines={1}>
+            <AppText
+                variant="captionMedium"
+                numberOfLines={1}
+                style={{ color: senderColor ?? colors[bubbleColors.text] }}
+            >
                 {getSenderName(original)}
             </AppText>
             <MessageSummary message={original} color={bubbleColors.secondary} />

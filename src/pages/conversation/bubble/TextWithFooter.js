@@ -12,13 +12,14 @@ import MessageFooter, { estimateFooterWidth } from './MessageFooter';
  * ends the text, and wraps to a new line when there is no room. Right-to-left text ends at the opposite side,
  * so there the footer always has its own line.
  */
-export default function TextWithFooter({ message, color, isRightToLeft = false, onOpenMenu, children }) {
+export default function TextWithFooter({ message, variant, color, isRightToLeft = false, onOpenMenu, children }) {
     const { fontScale } = useWindowDimensions();
     const spacerWidth = estimateFooterWidth(message, fontScale) + SPACING.xs;
 
     return (
         <View style={styles.container}>
             <AppText
+                variant={variant}
                 color={color}
                 accessibilityHint={`From ${getSenderName(message)}`}
                 style={isRightToLeft ? styles.rightToLeft : styles.leftToRight}

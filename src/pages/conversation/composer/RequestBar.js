@@ -31,7 +31,7 @@ export default function RequestBar({ conversation }) {
                 />
                 <AppButton
                     label="Delete"
-                    variant="secondary"
+                    variant="neutral"
                     isCompact
                     style={styles.button}
                     onPress={() => setOpenDialog('delete')}

@@ -14,8 +14,8 @@ export default function BlockDialog({ conversation, isVisible, onDismiss }) {
     return (
         <ConfirmDialog
             isVisible={isVisible}
-            title={`Block ${getConversationName(conversation)}?`}
-            message="Their messages won’t reach you, in rooms either, and they won’t find you in Search. They are not told."
+            title="Block this person?"
+            message={`Messages from ${getConversationName(conversation)} won’t reach you, in rooms either, and they won’t find you in Search. They are not told.`}
             confirmLabel="Block"
             isDestructive
             isLoading={isBlocking}

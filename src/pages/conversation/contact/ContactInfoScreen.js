@@ -80,7 +80,7 @@ export default function ContactInfoScreen({ route }) {
                 <ListRow
                     icon="bell-off-outline"
                     title="Mute"
-                    description="No notifications from this chat"
+                    description="Turn off notifications"
                     switchValue={conversation.isMuted}
                     onSwitchChange={isMuted => conversations.update(conversationId, { isMuted }).catch(showErrorToast)}
                 />

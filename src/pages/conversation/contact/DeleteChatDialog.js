@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import ConfirmDialog from '~/components/ConfirmDialog';
-import { getConversationName } from '~/global/formatting';
+import { DELETE_CHAT_DIALOG } from '~/pages/deleteChatDialog';
 import { useMessenger } from '~/store/hooks';
 
 import { useAsyncAction } from '../hooks/useAsyncAction';
@@ -17,9 +17,7 @@ export default function DeleteChatDialog({ conversation, isVisible, onDismiss })
     return (
         <ConfirmDialog
             isVisible={isVisible}
-            title="Delete this chat?"
-            message={`Its messages and files are removed from this device for good. ${getConversationName(conversation)} keeps their copy.`}
-            confirmLabel="Delete"
+            {...DELETE_CHAT_DIALOG}
             isDestructive
             isLoading={isDeleting}
             onConfirm={deleteChat}

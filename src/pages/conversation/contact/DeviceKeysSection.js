@@ -18,11 +18,7 @@ function DeviceKey({ deviceKey }) {
                     Device added {formatDate(deviceKey.createdAt)}
                 </AppText>
                 <View style={styles.state}>
-                    <AppIcon
-                        name={deviceKey.isVerified ? 'check-decagram' : 'shield-outline'}
-                        size={14}
-                        color={color}
-                    />
+                    <AppIcon name={deviceKey.isVerified ? 'shield-check' : 'shield-outline'} size={14} color={color} />
                     <AppText variant="captionMedium" color={color}>
                         {deviceKey.isVerified ? 'Verified' : 'Not verified'}
                     </AppText>

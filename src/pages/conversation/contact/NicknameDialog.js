@@ -25,7 +25,7 @@ export default function NicknameDialog({ conversation, onDismiss }) {
     return (
         <ConfirmDialog
             isVisible
-            title={`Name for ${conversation.title}`}
+            title="Set a nickname"
             confirmLabel="Save"
             isLoading={isSaving}
             onConfirm={saveNickname}
@@ -33,7 +33,7 @@ export default function NicknameDialog({ conversation, onDismiss }) {
         >
             <TextField
                 label="Nickname"
-                hint="Only you see it. Leave it empty to use their username."
+                hint={`Only you see it. Leave it empty to use ${conversation.title}.`}
                 error={isTooLong ? `Use at most ${ROOM_NAME_MAX_LENGTH} characters` : undefined}
                 value={text}
                 autoFocus

@@ -10,9 +10,9 @@ export function describeVerification(scan, contact) {
         const remainingNote = scan.contact.isVerified ? '' : ' They have another device that you have not verified.';
         return {
             isVerified: true,
-            icon: 'check-decagram',
+            icon: 'shield-check',
             title: scan.contact.isVerified ? `${username} is verified` : 'Device verified',
-            description: `The code on their phone matches the key that your messages are sealed to.${remainingNote}`,
+            description: `The code matches their device, so nobody is in between.${remainingNote}`,
         };
     }
     if (scan.status === 'mismatch' && isExpectedAccount) {
@@ -21,7 +21,7 @@ export function describeVerification(scan, contact) {
             icon: 'shield-alert',
             tone: 'error',
             title: 'The fingerprints don’t match',
-            description: `This code is not for any key that the server lists for ${username}. Someone may be intercepting this chat. Don’t send anything private until a scan matches.`,
+            description: `This code matches none of the devices listed for ${username}. Someone may be intercepting this chat. Don’t send anything private until a scan matches.`,
         };
     }
     const descriptions = {

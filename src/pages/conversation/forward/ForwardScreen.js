@@ -94,7 +94,7 @@ function ForwardForm({ message }) {
                 <EmptyState
                     icon="magnify"
                     title="No chats found"
-                    description="Only chats that you can write in are listed."
+                    description="Try another name, or start a chat with them first."
                 />
             ) : (
                 <FlashList
