@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '~/global/theme';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '~/global/theme';
 
 import AppIcon from './AppIcon';
 import IconButton from './IconButton';
@@ -24,7 +24,7 @@ export default function SearchField({ label, value, onChangeText, style, ...inpu
                 selectionColor={colors.accent}
                 placeholderTextColor={colors.textSecondary}
                 keyboardAppearance={dark ? 'dark' : 'light'}
-                maxFontSizeMultiplier={2}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={[styles.input, { color: colors.text }]}
                 {...inputProps}
             />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { RADIUS, SPACING, TYPOGRAPHY } from '~/global/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING, TYPOGRAPHY } from '~/global/theme';
 
 import AppText from './AppText';
 import { useAppTheme } from './useAppTheme';
@@ -50,7 +50,7 @@ export default function TextField({
                     selectionColor={colors.accent}
                     placeholderTextColor={colors.textSecondary}
                     keyboardAppearance={dark ? 'dark' : 'light'}
-                    maxFontSizeMultiplier={2}
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
                     onFocus={handleFocus}
                     onBlur={handleBlur}
                     style={[styles.input, { color: colors.text }, style]}

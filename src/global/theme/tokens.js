@@ -2,6 +2,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const RADIUS = { sm: 8, md: 12, lg: 16, bubble: 18, sheet: 24, pill: 999 };
 
+export const MAX_FONT_SCALE = 2;
+
 export const MIN_TOUCH_SIZE = 44;
 
 /** Each weight is its own family, named like its file in assets/fonts. Styles therefore never set `fontWeight`. */

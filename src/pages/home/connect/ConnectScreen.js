@@ -20,13 +20,14 @@ const TABS = [
     { value: 'search', label: 'Search' },
 ];
 
-/** Below this window height, the entry to Rooms moves into the header to leave room for the QR code. */
+/** Below this window height at a font scale of 1, the entry to Rooms moves into the header to leave room for the QR code. */
 const MIN_HEIGHT_FOR_ROOMS_CARD = 740;
 
 export default function ConnectScreen({ navigation, route }) {
     // A route parameter, so that the tab is restored after the user returns from device settings through Lock.
     const tab = route.params?.tab ?? 'show';
-    const hasRoomsCard = useWindowDimensions().height >= MIN_HEIGHT_FOR_ROOMS_CARD;
+    const { height, fontScale } = useWindowDimensions();
+    const hasRoomsCard = height / fontScale >= MIN_HEIGHT_FOR_ROOMS_CARD;
     const openRooms = () => navigation.navigate('Rooms');
     const roomsButton = (
         <AppButton label="Rooms" icon="account-multiple-outline" variant="text" isCompact onPress={openRooms} />
