@@ -8,6 +8,10 @@ use tacet_server::push::SocketPushGateway;
 use tacet_server::startup::Application;
 use tokio_util::sync::CancellationToken;
 
+/// Most allocations are freed on another thread, which costs the system allocator far more.
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
+
 #[tokio::main]
 async fn main() -> ExitCode {
     logging::initialize();

@@ -30,8 +30,8 @@ impl BatchHandler for AckWriter {
     const NAME: &'static str = "ack_writer";
     const MAX_WEIGHT: usize = 4096;
     /// Commits that notify take turns on one PostgreSQL lock. Nobody waits for an `ack`, so rare and
-    /// large batches leave that lock to the sends.
-    const DELAY: Option<Duration> = Some(Duration::from_millis(50));
+    /// large batches leave that lock to the sends, and put several receipts in one socket write.
+    const DELAY: Option<Duration> = Some(Duration::from_millis(100));
 
     fn get_weight(job: &AckJob) -> usize {
         job.acknowledgement.envelopes.len() + job.acknowledgement.receipt_message_ids.len()

@@ -51,7 +51,7 @@ impl BatchHandler for BacklogReader {
             skipped_receipt_message_ids.extend(receipt_message_ids);
         }
 
-        let envelope_rows = sqlx::query_file!(
+        let mut envelope_rows = sqlx::query_file!(
             "src/delivery/sql/read_envelopes.sql",
             &key_ids,
             &skipped_envelope_ids,
@@ -70,6 +70,7 @@ impl BatchHandler for BacklogReader {
         .fetch_all(connection)
         .await?;
 
+        envelope_rows.sort_by_key(|row| row.sequence);
         let mut pages: Vec<BacklogPage> = mailboxes.iter().map(|_| Default::default()).collect();
         for row in envelope_rows {
             let index = row.request_index as usize - 1;

@@ -1,7 +1,7 @@
 //! Runs the jobs of many sockets as one statement, so that they share a round trip and a commit.
 
-use std::slice;
 use std::time::Duration;
+use std::{io, slice};
 
 use sqlx::pool::PoolConnection;
 use sqlx::{PgConnection, PgPool, Postgres};
@@ -15,6 +15,9 @@ use crate::logging::describe_database_error;
 
 /// A worker keeps its connection between batches, and returns it to the pool after this idle time.
 const CONNECTION_IDLE_TIMEOUT: Duration = Duration::from_secs(1);
+
+/// Longer than `statement_timeout`, so it expires only when PostgreSQL does not answer at all.
+const RESPONSE_TIMEOUT: Duration = Duration::from_secs(10);
 
 pub trait BatchHandler: Clone + Send + Sync + 'static {
     type Job: Send + Sync + 'static;
@@ -190,7 +193,12 @@ impl<Handler: BatchHandler> Worker<Handler> {
             Some(connection) => connection,
             None => self.pool.acquire().await?,
         };
-        self.handler.process_batch(&mut connection, jobs).await?;
+        let batch = self.handler.process_batch(&mut connection, jobs);
+        let Ok(result) = timeout(RESPONSE_TIMEOUT, batch).await else {
+            drop(connection.detach());
+            return Err(io::Error::from(io::ErrorKind::TimedOut).into());
+        };
+        result?;
         self.connection = Some(connection);
         Ok(())
     }

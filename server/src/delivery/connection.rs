@@ -29,6 +29,8 @@ const IDLE_CHECK_INTERVAL: Duration = Duration::from_secs(45);
 const INBOUND_BUDGET_BYTES: usize = 256 * 1024;
 const MIN_FRAME_COST_BYTES: usize = 8 * 1024;
 
+const MAX_SMALL_ROOM_ENVELOPE_COUNT: usize = 32;
+
 /// `Break` ends the connection, with the close code to send, if any.
 type Step = ControlFlow<Option<CloseReason>>;
 
@@ -175,10 +177,13 @@ impl<'a> Connection<'a> {
         };
         let writers = match input.peer_account_id {
             Some(_) => &self.delivery.direct_sends,
-            None => &self.delivery.room_sends,
+            None if input.envelope_ids.len() <= MAX_SMALL_ROOM_ENVELOPE_COUNT => {
+                &self.delivery.small_room_sends
+            }
+            None => &self.delivery.large_room_sends,
         };
         writers.submit_job(
-            input.conversation_id,
+            identity.key_id,
             SendJob {
                 pending_send,
                 input,

@@ -28,9 +28,11 @@ mod websocket;
 mod window;
 
 use std::sync::Arc;
+use std::time::Duration;
 
 use actix_web::web::Data;
 use sqlx::PgPool;
+use tokio::time::timeout;
 use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 use uuid::Uuid;
@@ -57,11 +59,12 @@ use queue_limit::QueueCounter;
 use registry::Registry;
 use send_writer::{SendJob, SendWriter};
 
-/// Workers for each of direct sends, room sends, acks and backlog reads. While one commits, the
+/// Workers for each of direct sends, large room sends, acks and backlog reads. While one commits, the
 /// other prepares its batch.
 const SHARD_COUNT: usize = 2;
-/// The four sharded handlers, and five with one worker each.
-const WORKER_COUNT: usize = 4 * SHARD_COUNT + 5;
+/// The four sharded handlers, and six with one worker each.
+const WORKER_COUNT: usize = 4 * SHARD_COUNT + 6;
+const STOP_TIMEOUT: Duration = Duration::from_secs(4);
 
 /// One node's delivery state. The `/socket` handler receives it as `Data<Delivery>`.
 pub struct Delivery {
@@ -70,8 +73,9 @@ pub struct Delivery {
     authentications: BatchQueue<AuthenticationJob>,
     session_checks: BatchQueue<Arc<Mailbox>>,
     direct_sends: BatchQueue<SendJob>,
-    /// Apart from `direct_sends`, so that a large room delays no direct message.
-    room_sends: BatchQueue<SendJob>,
+    small_room_sends: BatchQueue<SendJob>,
+    /// One of these takes milliseconds, so they have their own writers and delay no other send.
+    large_room_sends: BatchQueue<SendJob>,
     acks: BatchQueue<AckJob>,
     backlog_reads: BatchQueue<Arc<Mailbox>>,
     presence_updates: BatchQueue<PresenceJob>,
@@ -102,8 +106,14 @@ impl Delivery {
             mailbox.close_socket(CloseReason::Restarting);
         }
         self.socket_tasks.close();
-        self.socket_tasks.wait().await;
-        self.workers.stop_workers().await;
+        // A client that has stopped reading can hold its task until the write timeout.
+        let _ = timeout(STOP_TIMEOUT, self.socket_tasks.wait()).await;
+        if timeout(STOP_TIMEOUT, self.workers.stop_workers())
+            .await
+            .is_err()
+        {
+            tracing::warn!("stopped with uncommitted jobs; their clients will repeat them");
+        }
     }
 
     fn start_workers(state: Data<AppState>) -> Self {
@@ -129,7 +139,8 @@ impl Delivery {
             authentications: workers.start_workers(1, Authenticator),
             session_checks: workers.start_workers(1, SessionChecker),
             direct_sends: workers.start_workers(SHARD_COUNT, send_writer.clone()),
-            room_sends: workers.start_workers(SHARD_COUNT, send_writer),
+            small_room_sends: workers.start_workers(1, send_writer.clone()),
+            large_room_sends: workers.start_workers(SHARD_COUNT, send_writer),
             acks: workers.start_workers(SHARD_COUNT, ack_writer),
             backlog_reads: workers.start_workers(SHARD_COUNT, BacklogReader),
             presence_updates: workers.start_workers(1, presence_writer),

@@ -5,7 +5,7 @@ use std::collections::HashMap;
 use uuid::Uuid;
 
 /// A window accepts more while it is below both limits, and a backlog read adds at most as much again.
-pub const WINDOW_ITEM_COUNT: usize = 256;
+pub const WINDOW_ITEM_COUNT: usize = 512;
 pub const WINDOW_BYTES: usize = 256 * 1024;
 
 /// An emptied map larger than this is freed, so that an idle socket does not keep its peak size.

@@ -1,20 +1,10 @@
 use serde_json::{Value, json};
-use uuid::Uuid;
 
 use super::start_with_two_users;
-use crate::helpers::{TestApp, TestUser, build_direct_send};
+use crate::helpers::{TestUser, build_direct_send};
 
-async fn attach_upload(app: &TestApp, uploader: &TestUser, mut send: Value) -> Value {
-    let attachment_id = Uuid::new_v4();
-    sqlx::query(
-        "INSERT INTO attachments (id, uploader_id, object_key, size_bytes, expires_at)
-         VALUES ($1, $2, $1::text, 1, now() + interval '30 days')",
-    )
-    .bind(attachment_id)
-    .bind(uploader.account_id)
-    .execute(&app.pool)
-    .await
-    .unwrap();
+async fn attach_upload(uploader: &TestUser, mut send: Value) -> Value {
+    let attachment_id = uploader.upload_blob(b"ciphertext").await;
     send["kind"] = json!("file");
     send["attachment_id"] = json!(attachment_id);
     send
@@ -24,7 +14,7 @@ async fn attach_upload(app: &TestApp, uploader: &TestUser, mut send: Value) -> V
 async fn a_send_references_its_attachment_and_grants_each_recipient_the_download() {
     let (app, alice, bob) = start_with_two_users().await;
     let send = build_direct_send(&alice, &[&bob, &bob.add_device().await]);
-    let send = attach_upload(&app, &alice, send).await;
+    let send = attach_upload(&alice, send).await;
 
     alice.connect().await.store_message(&send).await;
 
@@ -35,7 +25,7 @@ async fn a_send_references_its_attachment_and_grants_each_recipient_the_download
 #[tokio::test]
 async fn a_resend_with_the_same_attachment_is_accepted() {
     let (app, alice, bob) = start_with_two_users().await;
-    let send = attach_upload(&app, &alice, build_direct_send(&alice, &[&bob])).await;
+    let send = attach_upload(&alice, build_direct_send(&alice, &[&bob])).await;
     let mut socket = alice.connect().await;
 
     socket.store_message(&send).await;
@@ -47,7 +37,7 @@ async fn a_resend_with_the_same_attachment_is_accepted() {
 #[tokio::test]
 async fn another_accounts_attachment_cannot_be_sent() {
     let (app, alice, bob) = start_with_two_users().await;
-    let send = attach_upload(&app, &bob, build_direct_send(&alice, &[&bob])).await;
+    let send = attach_upload(&bob, build_direct_send(&alice, &[&bob])).await;
 
     alice
         .connect()
@@ -62,7 +52,7 @@ async fn another_accounts_attachment_cannot_be_sent() {
 async fn a_blocker_is_granted_no_download() {
     let (app, alice, bob) = start_with_two_users().await;
     bob.block(&alice).await;
-    let send = attach_upload(&app, &alice, build_direct_send(&alice, &[&bob])).await;
+    let send = attach_upload(&alice, build_direct_send(&alice, &[&bob])).await;
 
     alice.connect().await.store_message(&send).await;
 
