@@ -141,3 +141,29 @@ test('voice: holding the button records until it is released', async ({ openSign
 
     await expect(getButton(recipient, 'Play voice message')).toBeVisible();
 });
+
+test('the viewer zooms, pages to the next photo, and returns to it after a lock', async ({ openSignedUpDevice }) => {
+    const { sender } = await openChatOnBothDevices(openSignedUpDevice);
+    await sendFiles(sender, 'Photo', [readRotatedPhoto()], 'First');
+    await sendFiles(sender, 'Photo', [readRotatedPhoto()], 'Second');
+    await getButton(sender, 'Open photo').first().click();
+    const photo = sender.page.getByRole('img', { name: 'Photo', exact: true });
+    const getPhotoWidth = async () => Math.round((await photo.boundingBox()).width);
+    const { width } = sender.page.viewportSize();
+
+    await photo.dblclick();
+    await expect.poll(getPhotoWidth).toBeGreaterThan(2 * width);
+    await sender.page.mouse.dblclick(width / 2, 400);
+    await expect.poll(getPhotoWidth).toBe(width);
+
+    await expect(async () => {
+        await sender.page.mouse.wheel(width, 0);
+        await expect(getText(sender, 'Second')).toBeVisible({ timeout: 1000 });
+    }).toPass();
+
+    await sender.setAppState('background');
+    await sender.setAppState('active');
+    await unlock(sender);
+    await expect(photo).toBeInViewport();
+    await expect(getText(sender, 'Second')).toBeVisible();
+});
