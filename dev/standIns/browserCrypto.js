@@ -13,6 +13,10 @@ export function createBrowserCrypto() {
         generateRandomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
         encryptAesGcm: ({ key, nonce, plaintext, associatedData }) =>
             gcm(key, nonce, associatedData).encrypt(plaintext),
+        encryptAesGcmDetached({ key, nonce, plaintext, associatedData }) {
+            const output = gcm(key, nonce, associatedData).encrypt(plaintext);
+            return { ciphertext: output.subarray(0, plaintext.length), tag: output.subarray(plaintext.length) };
+        },
         decryptAesGcm: ({ key, nonce, ciphertext, associatedData }) =>
             gcm(key, nonce, associatedData).decrypt(ciphertext),
         computeHmacSha256: (key, bytes) => hmac(sha256, key, bytes),

@@ -16,6 +16,13 @@ function concatenateBytes(parts) {
     return bytes;
 }
 
+/** In GCM mode `final` returns no bytes, so the output of `update` normally needs no copy. */
+function runCipher(cipher, input) {
+    const output = cipher.update(input);
+    const finalOutput = cipher.final();
+    return finalOutput.length === 0 ? toUint8Array(output) : concatenateBytes([output, finalOutput]);
+}
+
 /**
  * Translates the `node:crypto` API into the crypto adapter's functions. react-native-quick-crypto
  * implements the same API, so the tests run this file with Node's module.
@@ -23,14 +30,23 @@ function concatenateBytes(parts) {
 export function createCryptoFunctions({ cryptoModule, Buffer }) {
     const toBuffer = bytes => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
+    /** Returns `{ciphertext, tag}`, which saves copying a large ciphertext only to append its tag. */
+    function encryptAesGcmDetached({ key, nonce, plaintext, associatedData }) {
+        const cipher = cryptoModule.createCipheriv(AES_GCM_ALGORITHM, toBuffer(key), toBuffer(nonce));
+        if (associatedData) {
+            cipher.setAAD(toBuffer(associatedData));
+        }
+        const ciphertext = runCipher(cipher, toBuffer(plaintext));
+        return { ciphertext, tag: toUint8Array(cipher.getAuthTag()) };
+    }
+
     return {
+        encryptAesGcmDetached,
+
         /** Returns the ciphertext followed by the 16-byte tag. */
-        encryptAesGcm({ key, nonce, plaintext, associatedData }) {
-            const cipher = cryptoModule.createCipheriv(AES_GCM_ALGORITHM, toBuffer(key), toBuffer(nonce));
-            if (associatedData) {
-                cipher.setAAD(toBuffer(associatedData));
-            }
-            return concatenateBytes([cipher.update(toBuffer(plaintext)), cipher.final(), cipher.getAuthTag()]);
+        encryptAesGcm(options) {
+            const { ciphertext, tag } = encryptAesGcmDetached(options);
+            return concatenateBytes([ciphertext, tag]);
         },
 
         /** Throws if the tag does not authenticate `ciphertext` and `associatedData`. */
@@ -44,7 +60,7 @@ export function createCryptoFunctions({ cryptoModule, Buffer }) {
                 decipher.setAAD(toBuffer(associatedData));
             }
             decipher.setAuthTag(toBuffer(ciphertext.subarray(tagOffset)));
-            return concatenateBytes([decipher.update(toBuffer(ciphertext.subarray(0, tagOffset))), decipher.final()]);
+            return runCipher(decipher, toBuffer(ciphertext.subarray(0, tagOffset)));
         },
 
         computeHmacSha256(key, bytes) {

@@ -62,7 +62,7 @@ export async function appendChunks(files, path, chunks) {
 export async function encryptToFile({ files, crypto }, { path, sizeBytes, plaintextChunks }) {
     await files.remove(path);
     return runWithStorageCheck(files, getBlobSize(sizeBytes), () =>
-        encryptAttachment({ crypto, sizeBytes, plaintextChunks, writeChunk: chunk => files.append(path, chunk) }),
+        encryptAttachment({ crypto, sizeBytes, plaintextChunks, writeBytes: bytes => files.append(path, bytes) }),
     );
 }
 

@@ -59,10 +59,10 @@ function padChunk(chunk, paddedLength) {
  * Encrypts under a new random key.
  *
  * @param {AsyncIterable<Uint8Array>} options.plaintextChunks `sizeBytes` bytes, in chunks of `PLAINTEXT_CHUNK_BYTES`.
- * @param {(chunk: Uint8Array) => Promise<void>} options.writeChunk Receives the blob in order.
+ * @param {(bytes: Uint8Array) => Promise<void>} options.writeBytes Receives the blob in order.
  * @returns {Promise<{key: string, sha256: string, size_bytes: number}>} The payload fields that open the blob.
  */
-export async function encryptAttachment({ crypto, sizeBytes, plaintextChunks, writeChunk }) {
+export async function encryptAttachment({ crypto, sizeBytes, plaintextChunks, writeBytes }) {
     const key = crypto.generateRandomBytes(KEY_BYTES);
     const hash = crypto.createSha256();
     const chunkCount = getChunkCount(sizeBytes);
@@ -74,10 +74,16 @@ export async function encryptAttachment({ crypto, sizeBytes, plaintextChunks, wr
             throw new RangeError(`Plaintext chunk ${chunkIndex} has ${chunk.length} bytes, expected ${expectedLength}`);
         }
         const plaintext = padChunk(chunk, getChunkLength(getPaddedSize(sizeBytes), chunkIndex));
-        const ciphertext = crypto.encryptAesGcm({ key, nonce: createNonce(chunkIndex, chunkCount), plaintext });
-        hash.update(ciphertext);
+        const { ciphertext, tag } = crypto.encryptAesGcmDetached({
+            key,
+            nonce: createNonce(chunkIndex, chunkCount),
+            plaintext,
+        });
         chunkIndex += 1;
-        await writeChunk(ciphertext);
+        for (const bytes of [ciphertext, tag]) {
+            hash.update(bytes);
+            await writeBytes(bytes);
+        }
     }
 
     for await (const chunk of plaintextChunks) {

@@ -26,15 +26,16 @@ function splitBytes(bytes, chunkBytes) {
 }
 
 async function encrypt(plaintext, sizeBytes = plaintext.length) {
-    const chunks = [];
+    const parts = [];
     const plaintextChunks = splitBytes(plaintext, PLAINTEXT_CHUNK_BYTES);
     const descriptor = await encryptAttachment({
         crypto,
         sizeBytes,
         plaintextChunks,
-        writeChunk: chunk => chunks.push(chunk),
+        writeBytes: bytes => parts.push(bytes),
     });
-    return { descriptor, chunks, blob: Buffer.concat(chunks) };
+    const blob = Buffer.concat(parts);
+    return { descriptor, blob, chunks: splitBytes(blob, CIPHERTEXT_CHUNK_BYTES) };
 }
 
 async function decrypt(descriptor, blob) {
