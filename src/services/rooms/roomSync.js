@@ -5,7 +5,8 @@ import { AppError, hasErrorCode } from '~/global/errors';
 import { isRoomId } from '../messaging/conversationIds';
 import { createBackgroundTask } from '../scheduling/backgroundTask';
 
-const SYNC_HINT_TYPES = ['room_changed', 'join_request', 'join_decision'];
+// A node that may have missed hints sends `account_changed` in their place.
+const SYNC_HINT_TYPES = ['room_changed', 'join_request', 'join_decision', 'account_changed'];
 
 /** Resolves to the result of `request`, or to null when the room does not exist for this account. */
 async function ignoreMissingRoom(request) {

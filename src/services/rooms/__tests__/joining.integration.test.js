@@ -1,6 +1,7 @@
 import { AppError } from '~/global/errors';
 
 import { setUpDeviceFixture } from '../../../../dev/testing/deviceFixture';
+import { dropFrames } from '../../../../dev/testing/socketInterceptor';
 import { joinTestRoom } from '../../../../dev/testing/testDevice';
 import { waitUntil } from '../../../../dev/testing/waitUntil';
 
@@ -105,6 +106,16 @@ test.each([
 
     await visitor.messenger.rooms.requestJoin(roomId);
     admin.adapters.network.setOnline(true);
+
+    expect(await waitUntil(async () => (await getConversation(admin, roomId)).room.pendingRequestCount)).toBe(1);
+});
+
+test('`account_changed` makes up for a hint that a node missed', async () => {
+    const { admin, visitor, roomId } = await createRoomAndVisitor();
+    admin.socket.filterIncoming = dropFrames('join_request');
+    await visitor.messenger.rooms.requestJoin(roomId);
+
+    admin.socket.injectFrame({ type: 'account_changed' });
 
     expect(await waitUntil(async () => (await getConversation(admin, roomId)).room.pendingRequestCount)).toBe(1);
 });
