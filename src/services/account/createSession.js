@@ -7,7 +7,8 @@ import { INITIAL_SESSION_STATE } from './sessionState';
 /**
  * The phase of the app, and the messenger that exists while it is unlocked.
  *
- * Transitions run one at a time, so two messengers never share a database. Only `lock` publishes its phase at once.
+ * Transitions run one at a time, apart from `lock`, which acts at once. A transition that opens or erases a database
+ * therefore first waits for `stopMessenger`.
  * Events: 'sessionChanged' (state), 'messengerStarted' (messenger), 'messengerStopped'.
  */
 export function createSession({ adapters, secrets, events, foreground, attachmentImporter }) {
@@ -16,6 +17,7 @@ export function createSession({ adapters, secrets, events, foreground, attachmen
     let state = INITIAL_SESSION_STATE;
     let namespace = null;
     let messenger = null;
+    let messengerStopPromise = Promise.resolve();
 
     function publishState(patch) {
         state = { ...state, ...patch };
@@ -38,6 +40,7 @@ export function createSession({ adapters, secrets, events, foreground, attachmen
     }
 
     async function startMessenger(statePatch) {
+        await messengerStopPromise;
         const identity = await loadIdentity();
         const { serverUrl, token } = identity;
         const onUnauthorized = reason => handleUnauthorized(token, reason);
@@ -49,6 +52,12 @@ export function createSession({ adapters, secrets, events, foreground, attachmen
             runSystemDialog: foreground.runSystemDialog,
             onUnauthorized,
         });
+        try {
+            await newMessenger.start();
+        } catch (error) {
+            await newMessenger.stop();
+            throw error;
+        }
         if (foreground.hasUserLeft()) {
             publishState({ ...statePatch, phase: 'locked' });
             await newMessenger.stop();
@@ -57,23 +66,19 @@ export function createSession({ adapters, secrets, events, foreground, attachmen
         messenger = newMessenger;
         publishState({ ...statePatch, phase: 'unlocked' });
         events.emit('messengerStarted', newMessenger);
-        await newMessenger.start();
     }
 
-    /** Takes the messenger from the views at once, and returns the function that stops it. */
-    function detachMessenger(statePatch) {
+    /** Takes the messenger from the views at once. Resolves when it has stopped, also if an earlier call stopped it. */
+    function stopMessenger(statePatch) {
         const oldMessenger = messenger;
         messenger = null;
         publishState(statePatch);
-        if (!oldMessenger) {
-            return async () => {};
-        }
-        events.emit('messengerStopped');
-        return async () => {
+        if (oldMessenger) {
+            events.emit('messengerStopped');
             // Views save their drafts as they unmount, which needs the storage key.
-            await clock.yieldToEventLoop();
-            await oldMessenger.stop();
-        };
+            messengerStopPromise = clock.yieldToEventLoop().then(oldMessenger.stop);
+        }
+        return messengerStopPromise;
     }
 
     async function clearSession(signOutReason) {
@@ -81,7 +86,7 @@ export function createSession({ adapters, secrets, events, foreground, attachmen
         await secrets.clearCurrentNamespace();
         await secrets.remove(oldNamespace, 'token');
         namespace = null;
-        await detachMessenger({ ...INITIAL_SESSION_STATE, phase: 'signedOut', signOutReason })();
+        await stopMessenger({ ...INITIAL_SESSION_STATE, phase: 'signedOut', signOutReason });
     }
 
     /** A refusal can arrive late, after `token` has been replaced by a new sign-in. */
@@ -106,7 +111,7 @@ export function createSession({ adapters, secrets, events, foreground, attachmen
         return runTransition(async () => {
             // The app can be unlocked by other means while a sign-in waits for the server.
             if (messenger) {
-                await detachMessenger({ phase: 'locked' })();
+                await stopMessenger({ phase: 'locked' });
             }
             await secrets.save(newNamespace, items);
             await secrets.setCurrentNamespace(newNamespace);
@@ -115,7 +120,7 @@ export function createSession({ adapters, secrets, events, foreground, attachmen
             try {
                 await startMessenger(statePatch);
             } catch (error) {
-                await detachMessenger({ ...statePatch, phase: 'locked' })();
+                await stopMessenger({ ...statePatch, phase: 'locked' });
                 throw error;
             }
         });
@@ -147,7 +152,10 @@ export function createSession({ adapters, secrets, events, foreground, attachmen
 
     /** Resolves when the messenger has stopped, also if an earlier call began to stop it. */
     function lock() {
-        return runTransition(messenger ? detachMessenger({ phase: 'locked' }) : () => {});
+        if (messenger) {
+            stopMessenger({ phase: 'locked' });
+        }
+        return runTransition(() => messengerStopPromise);
     }
 
     return {

@@ -155,3 +155,21 @@ describe('deleting the account', () => {
         expect(await readMarker(app)).toBe(true);
     });
 });
+
+test('what a messenger writes while a lock stops it does not outlive the deletion of the account', async () => {
+    const { app } = await signUp();
+    const messenger = app.getMessenger();
+    const { stop } = messenger;
+    messenger.stop = async () => {
+        await waitUntil(() => getPhase(app) === 'signedOut');
+        await messenger.records.transact(transaction => transaction.set('draft', 'saved at the lock'));
+        await stop();
+    };
+
+    const deletion = app.account.deleteAccount(TEST_PASSWORD);
+    leaveAndReturn(app);
+    await deletion;
+    await app.stop();
+
+    expect(countStoredValues(app)).toBe(0);
+});

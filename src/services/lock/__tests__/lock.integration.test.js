@@ -176,3 +176,13 @@ describe('biometrics', () => {
         expect(app.lock.isPromptDue()).toBe(true);
     });
 });
+
+test('a messenger that fails to start leaves the app locked', async () => {
+    const { app } = await signUp();
+    leaveAndReturn(app);
+    jest.spyOn(app.adapters.files, 'createDirectory').mockRejectedValueOnce(new Error('I/O error'));
+
+    await expect(app.lock.unlockWithPassword(TEST_PASSWORD)).rejects.toThrow('I/O error');
+
+    expect(getPhase(app)).toBe('locked');
+});
