@@ -28,7 +28,7 @@ export function createPayloadApplier({ conversations, writer, identity, clock })
     async function applyTimer(transaction, { payload, senderUsername, isSenderAdmin }) {
         const conversation = await conversations.get(payload.conversation_id, transaction);
         const timer = { expiresInSeconds: payload.expires_in_seconds, timerRevision: payload.timer_revision ?? 0 };
-        if ((conversation.kind === 'direct' || isSenderAdmin) && isNewerTimer(timer, conversation)) {
+        if ((conversation.kind === 'direct' || isSenderAdmin) && isNewerTimer(timer, conversation, clock.now())) {
             const isOwn = payload.sender_account_id === identity.accountId;
             await setTimer(transaction, conversation.id, { ...timer, username: senderUsername, isOwn });
         }

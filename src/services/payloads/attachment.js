@@ -5,12 +5,11 @@ import { normalizeFileName } from '~/global/validation';
 
 import { normalizeMimeType } from '../attachments/fileTypes';
 import { MAX_WAVEFORM_LEVEL } from '../attachments/voiceRecording';
-import { bubbleEntries, countSchema, textSchema, uuidSchema } from './schemas';
+import { base64Of32BytesSchema, bubbleEntries, countSchema, textSchema, uuidSchema } from './schemas';
 
 const MAX_NAME_CODE_UNITS = 4096;
 const MAX_WAVEFORM_LENGTH = 128;
 
-const base64Of32BytesSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9+/]{43}=$/));
 const dimensionSchema = v.pipe(countSchema, v.minValue(1));
 
 export const attachmentPayload = {

@@ -7,7 +7,7 @@ import { deletionPayload } from './deletion';
 import { editPayload } from './edit';
 import { reactionPayload } from './reaction';
 import { roomKeyPayload } from './roomKey';
-import { countSchema, uuidSchema } from './schemas';
+import { base64Of32BytesSchema, countSchema, uuidSchema } from './schemas';
 import { textPayload } from './text';
 import { timerPayload } from './timer';
 
@@ -16,7 +16,9 @@ export { getMessageKey } from './messageKey';
 export const PAYLOAD_VERSION = 1;
 
 const MAX_DATE_MS = 8.64e15;
-const MAX_HEADER_STRING_LENGTH = 64;
+const MAX_PAYLOAD_TYPE_LENGTH = 64;
+// The content of an unknown type is stored whole, and JSON.stringify overflows the stack on deeply nested values.
+const MAX_CONTENT_DEPTH = 16;
 
 /**
  * Each payload type is one module that exports:
@@ -31,11 +33,16 @@ const PAYLOAD_TYPES = new Map(
     ),
 );
 
-const headerStringSchema = v.pipe(v.string(), v.maxLength(MAX_HEADER_STRING_LENGTH));
+function isWithinDepth(value, maxDepth) {
+    if (value === null || typeof value !== 'object') {
+        return true;
+    }
+    return maxDepth > 0 && Object.values(value).every(child => isWithinDepth(child, maxDepth - 1));
+}
 
 const payloadSchema = v.object({
     payload_version: countSchema,
-    payload_type: headerStringSchema,
+    payload_type: v.pipe(v.string(), v.maxLength(MAX_PAYLOAD_TYPE_LENGTH)),
     message_id: uuidSchema,
     conversation_id: uuidSchema,
     sender_account_id: uuidSchema,
@@ -45,8 +52,11 @@ const payloadSchema = v.object({
     sent_at: v.pipe(countSchema, v.maxValue(MAX_DATE_MS)),
     expires_in_seconds: v.nullable(v.picklist(TIMER_OPTIONS_SECONDS)),
     timer_revision: v.optional(countSchema),
-    room_key: v.optional(headerStringSchema),
-    content: v.unknown(),
+    room_key: v.optional(base64Of32BytesSchema),
+    content: v.pipe(
+        v.unknown(),
+        v.check(content => isWithinDepth(content, MAX_CONTENT_DEPTH)),
+    ),
 });
 
 /** Returns null for a type or version that this app does not know. */

@@ -8,6 +8,8 @@ export const uuidSchema = v.pipe(v.string(), v.regex(new RegExp(`^${UUID_PATTERN
 
 export const messageKeySchema = v.pipe(v.string(), v.regex(new RegExp(`^${UUID_PATTERN}:${UUID_PATTERN}$`)));
 
+export const base64Of32BytesSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9+/]{43}=$/));
+
 export const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
 // A string has no more UTF-16 code units than UTF-8 bytes, so this admits every text within the limit.

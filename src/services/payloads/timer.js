@@ -1,5 +1,8 @@
 import * as v from 'valibot';
 
+// Revisions are wall-clock times. The margin admits any wrong clock that a phone can have.
+const MAX_REVISION_LEAD_MS = 100 * 365 * 24 * 60 * 60 * 1000;
+
 /** Announces a new disappearing-message timer, through the two header fields that every payload has. */
 export const timerPayload = {
     type: 'timer',
@@ -7,8 +10,14 @@ export const timerPayload = {
     contentSchema: v.object({}),
 };
 
-/** The higher revision wins, then the shorter timer. Revision 0 means that nobody has set one. */
-export function isNewerTimer(timer, currentTimer) {
+/**
+ * The higher revision wins, then the shorter timer. Revision 0 means that nobody has set one. The upper bound moves
+ * with `now`, so that no peer can choose a revision that has no valid successor.
+ */
+export function isNewerTimer(timer, currentTimer, now) {
+    if (timer.timerRevision > now + MAX_REVISION_LEAD_MS) {
+        return false;
+    }
     if (timer.timerRevision !== currentTimer.timerRevision) {
         return timer.timerRevision > currentTimer.timerRevision;
     }

@@ -107,6 +107,14 @@ describe('timer', () => {
         expect(await getTimer()).toBe(3600);
     });
 
+    test('a peer cannot choose a revision that makes the user’s next one invalid', async () => {
+        await store.receive(createTimerPayload(3600, Number.MAX_SAFE_INTEGER));
+
+        await store.composer.setTimer(store.conversationId, 300);
+
+        expect(Number.isSafeInteger(store.queuedPayloads[0].timer_revision)).toBe(true);
+    });
+
     test('a new device learns it from an ordinary message', async () => {
         await store.receiveText('hello', { expires_in_seconds: 3600, timer_revision: 5 });
 

@@ -40,6 +40,7 @@ test.each([
     ['a malformed ID', { message_id: '../secret' }],
     ['a time that no date can hold', { sent_at: 9e15 }],
     ['a timer of one second', { expires_in_seconds: 1 }],
+    ['a room key that is not 32 bytes of base64', { room_key: '%' }],
     [
         'a reaction of several characters',
         { payload_type: 'reaction', content: { target: `${UUID}:${UUID}`, revision: 1, emoji: 'hello' } },
@@ -54,6 +55,12 @@ test.each([{ payload_type: 'poll' }, { payload_type: 'constructor' }, { payload_
         expect(getEnvelopeFields(parseWith(fields))).toBeNull();
     },
 );
+
+test('an unknown type whose content is too deeply nested to store is rejected', () => {
+    const json = JSON.stringify({ ...TEXT_PAYLOAD, payload_type: 'poll', content: 'CONTENT' });
+
+    expect(() => parsePayload(json.replace('"CONTENT"', '['.repeat(20_000) + ']'.repeat(20_000)))).toThrow(ValiError);
+});
 
 test('any value in any field gives a stable payload or a validation error', () => {
     const payloadTypes = fc.constantFrom('text', 'attachment', 'reaction', 'edit', 'deletion', 'timer', 'room_key');
