@@ -1,4 +1,5 @@
 import { openTestLocalStore } from '../../../dev/testing/testLocalStore';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import {
     loadLatestMessages,
     loadNewerMessages,
@@ -156,4 +157,17 @@ test('a failed read sets the failed status', async () => {
     await open();
 
     expect(getTimeline().status).toBe('failed');
+});
+
+test('a window whose messages have all been deleted shows the older ones', async () => {
+    const { open, getKeys, keys, messenger } = await setUpTimeline({ messageCount: 200 });
+    await open();
+    const windowKeys = getKeys();
+
+    for (const key of windowKeys) {
+        await messenger.history.deleteMessage(key);
+    }
+    await waitUntil(() => getKeys().length > 0);
+
+    expect(getKeys().at(-1)).toBe(keys.at(-1 - windowKeys.length));
 });

@@ -10,7 +10,7 @@ import {
     windowFailed,
     windowLoaded,
 } from '~/store/reducers/timeline';
-import { subscribeToMessageActions } from '~/store/subscriptions/timeline';
+import { subscribeToMessageActions } from '~/store/subscriptions/messageActions';
 
 /**
  * Builds a thunk that dispatches the action returned by `readPage(history, timeline)`. A message event that

@@ -1,23 +1,22 @@
-import { messageAdded, messageChanged, messageRemoved } from '~/store/reducers/timeline';
+import { loadLatestMessages } from '../actions/timeline';
+import { subscribeToMessageActions } from './messageActions';
 
-const ACTION_CREATORS = { messageAdded, messageChanged, messageRemoved };
-
-/** Passes each stored message event to `onAction` as a timeline action. Returns the unsubscribe function. */
-export function subscribeToMessageActions(messenger, onAction) {
-    const listeners = Object.entries(ACTION_CREATORS).map(([eventName, createAction]) => [
-        eventName,
-        message => onAction(createAction(message)),
-    ]);
-    listeners.forEach(([eventName, listener]) => messenger.events.on(eventName, listener));
-    return () => listeners.forEach(([eventName, listener]) => messenger.events.off(eventName, listener));
+/** Paging starts from a message in the window, so a window that deletion or expiry has emptied must be replaced. */
+function needsNewWindow({ entries, hasOlder, hasNewer }) {
+    return entries.length === 0 && (hasOlder || hasNewer);
 }
 
 /** Keeps open timelines current. Messages of other conversations cause no dispatch. */
 export function subscribeToTimeline(messenger, { dispatch, getState }) {
+    function listTimelineIds(predicate) {
+        const { timeline: timelines } = getState();
+        return Object.keys(timelines).filter(timelineId => predicate(timelines[timelineId]));
+    }
+
     return subscribeToMessageActions(messenger, action => {
-        const timelines = Object.values(getState().timeline);
-        if (timelines.some(timeline => timeline.conversationId === action.payload.conversationId)) {
+        if (listTimelineIds(timeline => timeline.conversationId === action.payload.conversationId).length > 0) {
             dispatch(action);
+            listTimelineIds(needsNewWindow).forEach(timelineId => dispatch(loadLatestMessages(timelineId)));
         }
     });
 }
