@@ -87,9 +87,9 @@ export function validateCurrentPassword(text) {
     return text === '' ? 'Enter your password' : undefined;
 }
 
-/** Phone keyboards capitalise and append spaces, so neither is significant. */
+/** Phone keyboards capitalise, append spaces and curl quotation marks, so none of that is significant. */
 export function normalizeCodePhrase(text) {
-    return collapseWhitespace(text).toLowerCase().normalize('NFC');
+    return collapseWhitespace(text).replace(/[‘’]/g, "'").replace(/[“”]/g, '"').toLowerCase().normalize('NFC');
 }
 
 /** An empty phrase is invalid: skip the call where the phrase is optional and blank. */

@@ -48,6 +48,10 @@ test('a code phrase ignores case and extra whitespace', () => {
     expect(normalizeCodePhrase(' Blue \t Kettle ')).toBe('blue kettle');
 });
 
+test('a code phrase has the same quotation marks from every keyboard', () => {
+    expect(normalizeCodePhrase('it’s “late”')).toBe(`it's "late"`);
+});
+
 test('a room name loses bidi controls and line breaks', () => {
     expect(normalizeRoomName('\u2067Book\nclub\u2069')).toBe('Book club');
 });
