@@ -1,3 +1,8 @@
+const { availableParallelism } = require('node:os');
+
+// Each worker can run a server, and together they must fit PostgreSQL's default of 100 connections.
+const MAX_WORKER_COUNT = 4;
+
 const INTEGRATION_TEST_PATTERN = '\\.integration\\.test\\.js$';
 
 // Name prefixes of the packages that publish only ES modules, JSX or Flow for these environments.
@@ -43,6 +48,7 @@ function createPhoneProject(platform) {
 
 module.exports = {
     globalSetup: '<rootDir>/dev/testing/jest/createTemporaryDirectory.js',
+    maxWorkers: Math.min(MAX_WORKER_COUNT, Math.max(1, availableParallelism() - 1)),
     testTimeout: 60_000,
     projects: [
         {

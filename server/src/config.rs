@@ -12,10 +12,14 @@ use anyhow::{Context, Result, anyhow, bail};
 use ipnet::IpNet;
 use sqlx::postgres::PgConnectOptions;
 
+use crate::database;
+
 const DEFAULT_LISTEN_ADDRESS: (Ipv4Addr, u16) = (Ipv4Addr::LOCALHOST, 8470);
 const DEFAULT_ATTACHMENT_QUOTA_BYTES: i64 = 2 * 1024 * 1024 * 1024;
-/// Each worker has a pool, and all pools must fit PostgreSQL's default of 100 connections.
+/// With these, a node opens at most 24 connections for HTTP and 20 for delivery and jobs, so two
+/// nodes fit PostgreSQL's default `max_connections` of 100.
 const MAX_DEFAULT_WORKER_COUNT: usize = 8;
+const DEFAULT_CONNECTIONS_PER_WORKER: u32 = 3;
 
 #[derive(Clone)]
 pub struct Config {
@@ -40,7 +44,8 @@ pub struct TlsConfig {
     pub private_key_path: PathBuf,
 }
 
-/// Requests allowed per minute, per node.
+/// Requests allowed per minute, per node. The defaults let 30 users behind one address sign up, or
+/// sign in on new devices, at once.
 #[derive(Clone)]
 pub struct RateConfig {
     pub sign_up: NonZeroU32,
@@ -62,10 +67,11 @@ impl Config {
         Ok(Self {
             database: variables
                 .parse("DATABASE_URL")?
+                .map(database::enable_keepalives)
                 .context("DATABASE_URL is not set; expected postgres://USER@HOST:PORT/DATABASE")?,
             connections_per_worker: variables
                 .parse("TACET_CONNECTIONS_PER_WORKER")?
-                .map_or(4, NonZeroU32::get),
+                .map_or(DEFAULT_CONNECTIONS_PER_WORKER, NonZeroU32::get),
             listen_address: variables
                 .parse("TACET_LISTEN_ADDRESS")?
                 .unwrap_or(DEFAULT_LISTEN_ADDRESS.into()),
@@ -91,9 +97,9 @@ impl Config {
                 .parse("TACET_ATTACHMENT_QUOTA_BYTES")?
                 .unwrap_or(DEFAULT_ATTACHMENT_QUOTA_BYTES),
             rates: RateConfig {
-                sign_up: variables.parse_rate("TACET_RATE_SIGN_UP_PER_MINUTE", 10)?,
-                sign_in: variables.parse_rate("TACET_RATE_SIGN_IN_PER_MINUTE", 20)?,
-                lookup: variables.parse_rate("TACET_RATE_LOOKUP_PER_MINUTE", 120)?,
+                sign_up: variables.parse_rate("TACET_RATE_SIGN_UP_PER_MINUTE", 30)?,
+                sign_in: variables.parse_rate("TACET_RATE_SIGN_IN_PER_MINUTE", 60)?,
+                lookup: variables.parse_rate("TACET_RATE_LOOKUP_PER_MINUTE", 300)?,
                 join: variables.parse_rate("TACET_RATE_JOIN_PER_MINUTE", 30)?,
                 send: variables.parse_rate("TACET_RATE_SEND_PER_MINUTE", 1200)?,
             },

@@ -40,6 +40,7 @@ pub enum ErrorCode {
     RecentlyRejected,
     AlreadyMember,
     RoomFull,
+    RoomLimitReached,
     AttachmentNotFound,
     AttachmentTooLarge,
     AttachmentQuotaExceeded,
@@ -75,6 +76,7 @@ impl ErrorCode {
             Self::RecentlyRejected => (429, "the previous join request was rejected recently"),
             Self::AlreadyMember => (409, "the caller is already a member of the room"),
             Self::RoomFull => (409, "the room has the maximum number of members"),
+            Self::RoomLimitReached => (409, "the caller has the maximum number of rooms"),
             Self::AttachmentNotFound => (404, "no such attachment is available to the caller"),
             Self::AttachmentTooLarge => (413, "the attachment exceeds the size limit"),
             Self::AttachmentQuotaExceeded => (413, "undelivered attachments exceed the quota"),
@@ -160,16 +162,18 @@ impl From<sqlx::Error> for ApiError {
 
 /// Whether a retry of the same request can succeed or return a specific error.
 fn is_transient(error: &sqlx::Error) -> bool {
-    const TRANSACTION_ROLLBACK_CLASS: &str = "40";
-    const OPERATOR_INTERVENTION_CLASS: &str = "57";
+    // Connection exception, transaction rollback, insufficient resources, lock timeout, and operator
+    // intervention.
+    const SQLSTATE_PREFIXES: [&str; 5] = ["08", "40", "53", "55P03", "57"];
     match error {
         sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed | sqlx::Error::Io(_) => true,
         sqlx::Error::Database(database_error) => {
             let code = database_error.code().unwrap_or_default();
             // A foreign key fails only when the referenced row was deleted during the request.
             database_error.is_foreign_key_violation()
-                || code.starts_with(TRANSACTION_ROLLBACK_CLASS)
-                || code.starts_with(OPERATOR_INTERVENTION_CLASS)
+                || SQLSTATE_PREFIXES
+                    .iter()
+                    .any(|prefix| code.starts_with(prefix))
         }
         _ => false,
     }

@@ -9,12 +9,13 @@ use cron::Schedule;
 use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
 
-use crate::database::{self, SWEEP_LOCK_ID};
 use crate::error::ApiResult;
 use crate::state::AppState;
-use crate::{accounts, attachments, delivery, push, rooms};
+use crate::{accounts, attachments, database, delivery, push, rooms};
 
 const EVERY_TEN_MINUTES: &str = "0 */10 * * * *";
+/// The advisory lock that lets one node at a time run the sweeps.
+const SWEEP_LOCK_ID: i64 = 0x7ace7;
 /// One connection holds the advisory lock while the other runs the sweeps.
 const CONNECTION_COUNT: u32 = 2;
 
@@ -45,25 +46,24 @@ async fn handle_tick(_: Tick, pool: Data<PgPool>, state: Data<web::Data<AppState
     }
 }
 
-/// Runs every sweep once, unless another node is running them.
+/// Runs every sweep once, unless another node is running them. A sweep that fails does not stop the
+/// others, and the first error is returned.
 pub async fn run_sweeps(pool: &PgPool, state: &AppState) -> ApiResult<()> {
     let mut lock_transaction = pool.begin().await?;
-    let is_locked = sqlx::query_scalar!(
-        r#"SELECT pg_try_advisory_xact_lock($1) AS "is_locked!""#,
-        SWEEP_LOCK_ID
-    )
-    .fetch_one(&mut *lock_transaction)
-    .await?;
-    if !is_locked {
+    if !database::try_advisory_lock(&mut lock_transaction, SWEEP_LOCK_ID).await? {
         return Ok(());
     }
 
     let now = state.clock.now();
-    delivery::delete_expired(pool, now).await?;
-    accounts::store::delete_expired_reservations(pool, now).await?;
-    push::store::delete_expired(pool, now).await?;
-    rooms::delete_expired(pool, now).await?;
-    attachments::cleanup::run_sweep(pool, state).await?;
+    let row_results = [
+        delivery::delete_expired(pool, now).await,
+        accounts::store::delete_expired_reservations(pool, now).await,
+        push::store::delete_expired(pool, now).await,
+        rooms::delete_expired(pool, now).await,
+    ];
+    let blob_result = attachments::cleanup::run_sweep(pool, state).await;
+    lock_transaction.commit().await?;
 
-    Ok(lock_transaction.commit().await?)
+    row_results.into_iter().collect::<sqlx::Result<()>>()?;
+    blob_result
 }

@@ -47,9 +47,24 @@ pub async fn delete_account(
     delivery::publish_sessions_changed(&mut transaction, account_id).await?;
     transaction.commit().await?;
 
-    // If the process dies from here on, the sweeps delete what is left.
+    // The deletion cannot be repeated, and an error response would stop the app from erasing its
+    // local data. After a failure or a crash from here on, the sweeps delete what is left.
     state.blobs.remove_blobs(&object_keys).await;
-    delivery::purge_account(&pool, account_id, &key_ids).await?;
-    attachments::cleanup::delete_delivered(&pool, &state).await?;
+    if purge_queues(&pool, &state, account_id, &key_ids)
+        .await
+        .is_err()
+    {
+        tracing::warn!("the purge of a deleted account failed and is left to the sweeps");
+    }
     Ok(HttpResponse::NoContent().finish())
+}
+
+async fn purge_queues(
+    pool: &PgPool,
+    state: &AppState,
+    account_id: Uuid,
+    key_ids: &[Uuid],
+) -> ApiResult<()> {
+    delivery::purge_account(pool, account_id, key_ids).await?;
+    attachments::cleanup::delete_delivered(pool, state).await
 }

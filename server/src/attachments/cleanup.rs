@@ -12,6 +12,7 @@ const ORPHAN_MIN_AGE: TimeDelta = TimeDelta::hours(24);
 
 pub async fn run_sweep(pool: &PgPool, state: &AppState) -> ApiResult<()> {
     delete_expired(pool, state).await?;
+    store::delete_inactive_recipients(pool).await?;
     delete_delivered(pool, state).await?;
     delete_orphaned_blobs(pool, state).await
 }

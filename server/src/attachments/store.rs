@@ -7,9 +7,16 @@ use uuid::Uuid;
 use super::upload::Attachment;
 use crate::sessions::AuthenticatedSession;
 
-pub async fn get_used_bytes(executor: impl PgExecutor<'_>, uploader_id: Uuid) -> sqlx::Result<i64> {
-    sqlx::query_scalar!(
-        r#"SELECT coalesce(sum(size_bytes), 0)::bigint AS "used_bytes!"
+/// What one account's attachments occupy.
+pub struct Usage {
+    pub blob_count: i64,
+    pub size_bytes: i64,
+}
+
+pub async fn get_usage(executor: impl PgExecutor<'_>, uploader_id: Uuid) -> sqlx::Result<Usage> {
+    sqlx::query_as!(
+        Usage,
+        r#"SELECT count(*) AS "blob_count!", coalesce(sum(size_bytes), 0)::bigint AS "size_bytes!"
            FROM attachments WHERE uploader_id = $1"#,
         uploader_id,
     )
@@ -74,6 +81,17 @@ pub async fn delete_recipient(
     .execute(pool)
     .await?;
     Ok(result.rows_affected() > 0)
+}
+
+/// Deletes the rows of revoked and deleted keys, which a purge leaves if its node crashes.
+pub async fn delete_inactive_recipients(pool: &PgPool) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM attachment_recipients
+         WHERE NOT EXISTS (SELECT FROM device_keys WHERE id = recipient_key_id AND NOT revoked)"
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
 }
 
 pub async fn delete_if_delivered(pool: &PgPool, attachment_id: Uuid) -> sqlx::Result<Vec<String>> {

@@ -6,7 +6,7 @@ use actix_web::{HttpResponse, post};
 use chrono::{DateTime, Utc};
 use futures_util::TryStreamExt;
 use serde::Serialize;
-use sqlx::PgPool;
+use sqlx::{PgExecutor, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -17,6 +17,9 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::http::extractor_errors::convert_payload_error;
 use crate::sessions::AuthenticatedSession;
 use crate::state::AppState;
+
+/// Per account. The byte quota alone would allow any number of empty blobs.
+const MAX_BLOB_COUNT: i64 = 10_000;
 
 #[derive(Serialize, ToSchema)]
 pub struct Attachment {
@@ -53,9 +56,8 @@ pub async fn upload_attachment(
     mut multipart: Multipart,
 ) -> ApiResult<HttpResponse> {
     let account_id = session.account_id;
-    let quota_bytes = state.config.attachment_quota_bytes;
     let _permit = state.upload_limiter.acquire_permit(account_id)?;
-    let available_bytes = quota_bytes - store::get_used_bytes(pool.get_ref(), account_id).await?;
+    let available_bytes = get_available_bytes(pool.get_ref(), &state, account_id).await?;
 
     let field = multipart
         .try_next()
@@ -78,8 +80,8 @@ pub async fn upload_attachment(
     // Other uploads may have finished meanwhile, so the quota is checked again under the lock.
     let mut transaction = pool.begin().await?;
     lock_account(&mut transaction, account_id).await?;
-    let used_bytes = store::get_used_bytes(&mut *transaction, account_id).await?;
-    check_size(size_bytes, quota_bytes - used_bytes)?;
+    let available_bytes = get_available_bytes(&mut *transaction, &state, account_id).await?;
+    check_size(size_bytes, available_bytes)?;
     let expires_at = state.clock.now() + RETENTION;
     let attachment = store::insert_attachment(
         &mut transaction,
@@ -92,6 +94,19 @@ pub async fn upload_attachment(
     transaction.commit().await?;
     blob.keep_file();
     Ok(HttpResponse::Created().json(attachment))
+}
+
+/// Returns the unused part of the account's quota. Fails if it has `MAX_BLOB_COUNT` blobs.
+async fn get_available_bytes(
+    executor: impl PgExecutor<'_>,
+    state: &AppState,
+    account_id: Uuid,
+) -> ApiResult<i64> {
+    let usage = store::get_usage(executor, account_id).await?;
+    if usage.blob_count >= MAX_BLOB_COUNT {
+        return Err(ErrorCode::AttachmentQuotaExceeded.into());
+    }
+    Ok(state.config.attachment_quota_bytes - usage.size_bytes)
 }
 
 /// Streams `field` into `blob` and returns its size.

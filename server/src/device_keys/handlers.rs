@@ -60,9 +60,7 @@ pub async fn create_device_key(
     let session = sessions::start_session(&mut transaction, account, device_key).await?;
     transaction.commit().await?;
 
-    if !revoked_key_ids.is_empty() {
-        delivery::purge_device_keys(&pool, &revoked_key_ids).await?;
-    }
+    delivery::purge_device_keys(&pool, &revoked_key_ids).await?;
     Ok(HttpResponse::Created().json(session))
 }
 

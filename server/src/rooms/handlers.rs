@@ -47,6 +47,7 @@ impl RoomRequest {
     (status = CREATED, body = Room),
     (status = FORBIDDEN, body = ApiError, description = "forbidden: id is another account's room"),
     (status = NOT_FOUND, body = ApiError, description = "room_not_found: the caller has left this room"),
+    (status = CONFLICT, body = ApiError, description = "room_limit_reached"),
     (status = TOO_MANY_REQUESTS, body = ApiError, description = "rate_limited"),
 ))]
 #[post("/rooms")]
@@ -63,6 +64,7 @@ pub async fn create_room(
 
     let now = state.clock.now();
     let mut transaction = pool.begin().await?;
+    membership::check_room_limit(&mut transaction, body.id, account_id).await?;
     let is_new = store::insert_room(
         &mut transaction,
         body.id,

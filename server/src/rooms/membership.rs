@@ -4,7 +4,7 @@ use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool, PgTransaction};
 use uuid::Uuid;
 
-use super::{MAX_MEMBER_COUNT, RoomRole, join_requests, store};
+use super::{MAX_MEMBER_COUNT, MAX_ROOM_COUNT, RoomRole, join_requests, store};
 use crate::delivery::{self, Hint};
 use crate::error::{ApiResult, ErrorCode};
 
@@ -35,6 +35,19 @@ pub(super) async fn check_capacity(
     let members = store::list_members(connection, room_id).await?;
     if members.len() + additional_count > MAX_MEMBER_COUNT {
         return Err(ErrorCode::RoomFull.into());
+    }
+    Ok(())
+}
+
+/// Fails with `room_limit_reached` unless `room_id` fits among the account's rooms. It takes no
+/// lock, so concurrent requests can exceed the limit by what the join rate allows.
+pub(super) async fn check_room_limit(
+    connection: &mut PgConnection,
+    room_id: Uuid,
+    account_id: Uuid,
+) -> ApiResult<()> {
+    if store::count_other_rooms(connection, room_id, account_id).await? >= MAX_ROOM_COUNT {
+        return Err(ErrorCode::RoomLimitReached.into());
     }
     Ok(())
 }

@@ -19,6 +19,8 @@ use crate::device_keys::Profile;
 use crate::encoding::Base64Bytes;
 
 const MAX_MEMBER_COUNT: usize = 1000;
+/// Per account, counting memberships and pending join requests.
+const MAX_ROOM_COUNT: i64 = 1000;
 const REMOVAL_RETENTION: TimeDelta = TimeDelta::days(30);
 
 #[derive(Clone, Copy, PartialEq, Serialize, Deserialize, ToSchema, sqlx::Type)]

@@ -125,6 +125,24 @@ pub async fn list_summaries(
     .await
 }
 
+/// Counts the account's memberships and pending join requests, except those for `room_id`.
+pub async fn count_other_rooms(
+    connection: &mut PgConnection,
+    room_id: Uuid,
+    account_id: Uuid,
+) -> sqlx::Result<i64> {
+    sqlx::query_scalar!(
+        r#"SELECT count(*) AS "room_count!" FROM (
+             SELECT room_id FROM room_members WHERE account_id = $2
+             UNION SELECT room_id FROM join_requests WHERE account_id = $2 AND status = 'pending'
+           ) AS own WHERE room_id <> $1"#,
+        room_id,
+        account_id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
 pub async fn get_preview(
     pool: &PgPool,
     room_id: Uuid,

@@ -9,6 +9,7 @@ use sha2::{Digest, Sha256};
 use sqlx::PgPool;
 use uuid::Uuid;
 
+use super::store;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 
 /// The caller. As a handler argument, it rejects a request that has no valid bearer token.
@@ -28,21 +29,6 @@ pub fn hash_token(token: impl AsRef<[u8]>) -> Vec<u8> {
     Sha256::digest(token).to_vec()
 }
 
-pub async fn authenticate_token(
-    pool: &PgPool,
-    token: &str,
-) -> sqlx::Result<Option<AuthenticatedSession>> {
-    sqlx::query_as!(
-        AuthenticatedSession,
-        "SELECT sessions.id, account_id, device_key_id
-         FROM sessions JOIN device_keys ON device_keys.id = device_key_id
-         WHERE token_hash = $1 AND NOT revoked",
-        hash_token(token),
-    )
-    .fetch_optional(pool)
-    .await
-}
-
 impl FromRequest for AuthenticatedSession {
     type Error = ApiError;
     type Future = LocalBoxFuture<'static, ApiResult<Self>>;
@@ -52,7 +38,7 @@ impl FromRequest for AuthenticatedSession {
         Box::pin(async move {
             let pool: &Data<PgPool> = request.app_data().expect("PgPool is registered");
             let token = get_bearer_token(&request).ok_or(ErrorCode::Unauthorized)?;
-            let session = authenticate_token(pool, token).await?;
+            let session = store::find_session(pool, &hash_token(token)).await?;
             Ok(session.ok_or(ErrorCode::Unauthorized)?)
         })
     }

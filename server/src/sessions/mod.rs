@@ -12,7 +12,7 @@ use crate::accounts::Account;
 use crate::delivery;
 use crate::device_keys::DeviceKey;
 
-pub use authentication::{AuthenticatedSession, authenticate_token, generate_token, hash_token};
+pub use authentication::{AuthenticatedSession, generate_token, hash_token};
 
 #[derive(Serialize, ToSchema)]
 pub struct Session {

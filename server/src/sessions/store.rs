@@ -1,7 +1,22 @@
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::AuthenticatedSession;
+
+pub async fn find_session(
+    pool: &PgPool,
+    token_hash: &[u8],
+) -> sqlx::Result<Option<AuthenticatedSession>> {
+    sqlx::query_as!(
+        AuthenticatedSession,
+        "SELECT sessions.id, account_id, device_key_id
+         FROM sessions JOIN device_keys ON device_keys.id = device_key_id
+         WHERE token_hash = $1 AND NOT revoked",
+        token_hash,
+    )
+    .fetch_optional(pool)
+    .await
+}
 
 pub async fn insert_session(
     connection: &mut PgConnection,

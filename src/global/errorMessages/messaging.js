@@ -15,6 +15,7 @@ export default {
     not_a_member: 'You’re no longer in this room.',
     room_not_found: 'Room not found. Check the ID, or ask for a new invite.',
     room_full: 'This room is full.',
+    room_limit_reached: 'You can be in up to 1,000 rooms. Leave one first.',
     already_member: 'You’re already in this room.',
     code_phrase_incorrect: 'Code phrase incorrect',
     join_blocked: details => `Too many wrong code phrases. ${formatRetryAdvice(details)}`,

@@ -28,7 +28,7 @@ pub struct JoinRequestBody {
     (status = CREATED, body = JoinRequest),
     (status = FORBIDDEN, body = ApiError, description = "code_phrase_incorrect"),
     (status = NOT_FOUND, body = ApiError, description = "room_not_found"),
-    (status = CONFLICT, body = ApiError, description = "already_member or room_full"),
+    (status = CONFLICT, body = ApiError, description = "already_member, room_full or room_limit_reached"),
     (status = TOO_MANY_REQUESTS, body = ApiError, description = "join_blocked, recently_rejected or rate_limited"),
 ))]
 #[post("/rooms/{id}/join-requests")]
@@ -153,6 +153,7 @@ async fn lock_joinable_room(
         .map(|decided_at| decided_at + REJECTION_COOLDOWN);
     reject_before(cooldown_end, now, ErrorCode::RecentlyRejected)?;
     membership::check_capacity(connection, room_id, 1).await?;
+    membership::check_room_limit(connection, room_id, account_id).await?;
     Ok(room)
 }
 

@@ -152,3 +152,14 @@ async fn an_expired_reservation_is_deleted() {
 
     assert_eq!(app.count_rows("username_reservations").await, 0);
 }
+
+#[tokio::test]
+async fn a_committed_deletion_succeeds_even_if_the_purge_fails() {
+    let app = TestApp::start().await;
+    let alice = app.sign_up("alice").await;
+    app.execute_sql("DROP TABLE full_queues").await;
+
+    alice.delete_account().await;
+
+    assert_eq!(app.count_rows("accounts").await, 0);
+}

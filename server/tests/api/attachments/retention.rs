@@ -1,4 +1,5 @@
 use chrono::TimeDelta;
+use tacet_server::jobs;
 use uuid::Uuid;
 
 use super::{BLOB, start_with_sent_attachment};
@@ -79,6 +80,28 @@ async fn a_blob_whose_only_recipient_key_was_revoked_is_deleted() {
         .expect_status(204);
 
     assert_eq!(count_blobs_after(&app, TimeDelta::zero()).await, 0);
+}
+
+#[tokio::test]
+async fn a_blob_that_an_interrupted_account_purge_left_is_deleted() {
+    let (app, _, _, _) = start_with_sent_attachment().await;
+
+    app.execute_sql("DELETE FROM accounts WHERE username = 'bob'")
+        .await;
+
+    assert_eq!(count_blobs_after(&app, TimeDelta::zero()).await, 0);
+}
+
+#[tokio::test]
+async fn an_expired_blob_is_deleted_even_if_another_sweep_fails() {
+    let (app, _, _, _) = start_with_sent_attachment().await;
+    app.execute_sql("DROP TABLE receipts").await;
+    app.clock.advance(TimeDelta::days(30));
+
+    let result = jobs::run_sweeps(&app.pool, &app.node.state).await;
+
+    assert!(result.is_err());
+    assert_eq!(app.count_blobs(), 0);
 }
 
 #[tokio::test]

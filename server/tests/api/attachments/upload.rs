@@ -74,6 +74,23 @@ async fn the_quota_applies_per_account() {
 }
 
 #[tokio::test]
+async fn an_account_has_at_most_10_000_blobs_however_small() {
+    let app = TestApp::start().await;
+    let user = app.sign_up("alice").await;
+    app.execute_sql(
+        "INSERT INTO attachments (id, uploader_id, object_key, size_bytes, expires_at)
+         SELECT gen_random_uuid(), id, gen_random_uuid(), 0, now()
+         FROM accounts, generate_series(1, 9999)",
+    )
+    .await;
+    user.upload_blob(b"").await;
+
+    let response = user.request_upload(b"").await;
+
+    response.expect_error(413, "attachment_quota_exceeded");
+}
+
+#[tokio::test]
 async fn a_client_far_over_the_quota_still_receives_the_error() {
     let app = TestApp::start_with(&[("TACET_ATTACHMENT_QUOTA_BYTES", "15")]).await;
     let user = app.sign_up("alice").await;

@@ -118,6 +118,13 @@ impl TestApp {
         lines.join("\n")
     }
 
+    pub async fn execute_sql(&self, statements: &str) {
+        sqlx::raw_sql(AssertSqlSafe(statements))
+            .execute(&self.pool)
+            .await
+            .unwrap();
+    }
+
     pub async fn count_rows(&self, table_name: &str) -> i64 {
         sqlx::query_scalar(AssertSqlSafe(format!("SELECT count(*) FROM {table_name}")))
             .fetch_one(&self.pool)

@@ -1,3 +1,4 @@
+mod database;
 mod executable;
 mod health;
 mod http;

@@ -2,6 +2,7 @@ mod code_phrases;
 mod creation;
 mod join_requests;
 mod membership;
+mod room_limit;
 
 use crate::helpers::{TestApp, TestRoom, TestUser};
 
