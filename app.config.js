@@ -71,9 +71,6 @@ module.exports = {
             'expo-build-properties',
             {
                 android: {
-                    // AsyncStorage binds one SQL variable per key, and SQLite allowed only 999 before Android 12.
-                    // A transaction in a large room writes more records than that.
-                    minSdkVersion: 31,
                     usesCleartextTraffic: false,
                     // notifee ships its core as a local Maven repository. The path is relative to android/app.
                     extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'],
@@ -91,6 +88,7 @@ module.exports = {
         ],
         'react-native-quick-crypto',
         './plugins/withBackupExclusion',
+        './plugins/withLeftToRightLayout',
         './plugins/withMetricsRemoval',
         ['./plugins/withPushService', { icon: './assets/notification-icon.png' }],
     ],

@@ -3,7 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 
 const SECURE_NAME_PATTERN = /^[\w.-]+$/;
-const MAX_SQLITE_VARIABLE_COUNT = 32_766;
+const MAX_SQLITE_VARIABLE_COUNT = 999;
 
 /**
  * Everything that a device keeps across a restart.
@@ -23,10 +23,10 @@ function checkSecureName(name) {
     return name;
 }
 
-/** AsyncStorage binds one SQL variable for each name in a call. */
+/** AsyncStorage binds one SQL variable for each entry, and the adapter cannot split a transaction. */
 function checkBatchSize(items) {
     if (items.length > MAX_SQLITE_VARIABLE_COUNT) {
-        throw new Error(`${items.length} names in one call exceed SQLite's limit of ${MAX_SQLITE_VARIABLE_COUNT}`);
+        throw new Error(`${items.length} entries in one setMany exceed SQLite's limit of ${MAX_SQLITE_VARIABLE_COUNT}`);
     }
     return items;
 }
@@ -51,11 +51,10 @@ export function createMemoryKeyValueStorage({ databases }) {
             }
             const values = databases.get(databaseName);
             return {
-                getMany: async names =>
-                    Object.fromEntries(checkBatchSize(names).map(name => [name, values.get(name) ?? null])),
+                getMany: async names => Object.fromEntries(names.map(name => [name, values.get(name) ?? null])),
                 setMany: async entries =>
                     checkBatchSize(Object.entries(entries)).forEach(([name, value]) => values.set(name, value)),
-                removeMany: async names => checkBatchSize(names).forEach(name => values.delete(name)),
+                removeMany: async names => names.forEach(name => values.delete(name)),
                 getAllKeys: async () => [...values.keys()],
                 clear: async () => values.clear(),
             };

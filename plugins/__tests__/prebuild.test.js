@@ -34,8 +34,12 @@ describe('Android', () => {
         expect(readFile('android/app/build.gradle')).toContain("applicationId 'app.tacet.messenger'");
     });
 
-    test('the oldest supported version is Android 12', () => {
-        expect(readFile('android/gradle.properties')).toContain('android.minSdkVersion=31');
+    test("the oldest supported version is Expo's default", () => {
+        expect(readFile('android/gradle.properties')).not.toContain('android.minSdkVersion');
+    });
+
+    test('a right-to-left system language does not mirror the layout', () => {
+        expect(application.$['android:supportsRtl']).toBe('false');
     });
 
     test("with the libraries' manifests merged in, only the permissions that Tacet uses remain", () => {

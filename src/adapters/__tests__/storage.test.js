@@ -22,3 +22,27 @@ test('all entries reach the named database in one setMany', async () => {
     expect(createAsyncStorage).toHaveBeenCalledWith('records');
     expect(setMany.mock.calls).toEqual([[{ first: '1', second: '2' }]]);
 });
+
+describe('more names than SQLite binds before Android 12', () => {
+    const names = Array.from({ length: 2000 }, (_, index) => `name-${index}`);
+    const getBatchLengths = method => method.mock.calls.map(([batch]) => batch.length);
+
+    test('are read in batches and merged', async () => {
+        const getMany = jest.fn(async batch => Object.fromEntries(batch.map(name => [name, null])));
+        createAsyncStorage.mockReturnValue({ getMany });
+
+        const values = await createKeyValueStorage().open('records').getMany(names);
+
+        expect(getBatchLengths(getMany)).toEqual([999, 999, 2]);
+        expect(Object.keys(values)).toEqual(names);
+    });
+
+    test('are removed in batches', async () => {
+        const removeMany = jest.fn();
+        createAsyncStorage.mockReturnValue({ removeMany });
+
+        await createKeyValueStorage().open('records').removeMany(names);
+
+        expect(getBatchLengths(removeMany)).toEqual([999, 999, 2]);
+    });
+});

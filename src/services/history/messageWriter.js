@@ -51,7 +51,10 @@ export function createMessageWriter({ conversations, events, clock, crypto }) {
         const isCounted = isUnread(conversation, message);
 
         await appendToPage(transaction, message);
-        writeMarker(transaction, message.key, { conversationId: conversation.id, sequence });
+        // Nothing refers to a notice by its key, and markers for a large room's notices would exceed one transaction.
+        if (message.type !== 'notice') {
+            writeMarker(transaction, message.key, { conversationId: conversation.id, sequence });
+        }
         await schedulePageExpiry(transaction, message);
         transaction.afterCommit(() => events.emit('messageAdded', message));
         await conversations.patch(transaction, conversation.id, {

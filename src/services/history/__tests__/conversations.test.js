@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { MAX_ROOM_MEMBER_COUNT } from '~/global/limits';
+
 import { openTestLocalStore } from '../../../../dev/testing/testLocalStore';
 
 let store;
@@ -132,4 +134,16 @@ describe('deleting a chat', () => {
         expect(await store.conversations.loadAll()).toMatchObject([{ unreadCount: 1 }]);
         expect(await store.loadMessages()).toEqual([message]);
     });
+});
+
+test('the notices for replacing every member of a full room fit in one transaction', async () => {
+    const noticeCount = 2 * MAX_ROOM_MEMBER_COUNT;
+
+    await store.records.transact(async transaction => {
+        for (let index = 0; index < noticeCount; index += 1) {
+            await store.history.addNotice(transaction, store.conversationId, { kind: 'member_joined' });
+        }
+    });
+
+    expect((await store.getConversation()).nextSequence).toBe(noticeCount);
 });
