@@ -69,8 +69,13 @@ function createPressSource() {
     }
 
     async function handleEvent({ type, detail }) {
-        if (type === EventType.PRESS) {
-            reportPress(detail.notification);
+        if (type !== EventType.PRESS) {
+            return;
+        }
+        reportPress(detail.notification);
+        if (Platform.OS === 'android') {
+            // notifee keeps every press as the initial notification until it is read, also for a later activity.
+            await notifee.getInitialNotification();
         }
     }
 

@@ -73,6 +73,20 @@ test('a press before any listener exists is delivered to the first one', async (
     expect(listener.mock.calls).toEqual([[CONVERSATION_ID]]);
 });
 
+test('a press is not repeated when the app is opened again in the same process', async () => {
+    notifee.getInitialNotification.mockResolvedValue(null);
+    const unsubscribe = notifications.subscribeToPresses(jest.fn());
+    notifee.getInitialNotification.mockResolvedValueOnce(PRESS_EVENT.detail);
+    await notifee.onBackgroundEvent.mock.calls[0][0](PRESS_EVENT);
+    unsubscribe();
+    const laterListener = jest.fn();
+
+    notifications.subscribeToPresses(laterListener);
+    await Promise.resolve();
+
+    expect(laterListener).not.toHaveBeenCalled();
+});
+
 test('a blocked message channel counts as no permission', async () => {
     notifee.getNotificationSettings.mockResolvedValueOnce({ authorizationStatus: AuthorizationStatus.AUTHORIZED });
     notifee.isChannelBlocked.mockResolvedValueOnce(true);

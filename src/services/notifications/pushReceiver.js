@@ -5,7 +5,7 @@ import { createPushRegistrationStore } from './pushRegistration';
 import { readPushSocket } from './pushSocket';
 
 /** Turns pushes into notifications while the app is locked or closed. It has no access to keys or messages. */
-export function createPushReceiver({ network, clock, crypto, keyValueStorage, notifications, config }) {
+export function createPushReceiver({ network, clock, crypto, keyValueStorage, notifications }) {
     const registrationStore = createPushRegistrationStore({ keyValueStorage, crypto });
 
     async function showNotification(conversationId) {
@@ -61,30 +61,25 @@ export function createPushReceiver({ network, clock, crypto, keyValueStorage, no
         }
     }
 
-    /** Shows the waiting pushes, unless the service is already reading them. Returns whether the token is valid. */
+    /**
+     * Shows the waiting pushes, unless the service is already reading them.
+     *
+     * As the periodic task, it must not start the service. Expo destroys a JavaScript runtime that it started for a
+     * task when the task ends, which would leave a service that reads nothing and that a later start cannot replace.
+     */
     async function checkOnce() {
         const registration = await registrationStore.read();
-        if (!registration || notifications.isServiceRunning()) {
-            return Boolean(registration);
-        }
-        const { isUnauthorized } = await readSocket(registration, { closesWhenCaughtUp: true });
-        return !isUnauthorized;
-    }
-
-    /** The periodic background task. Android lets it start the service only if battery use is unrestricted. */
-    async function runPeriodicCheck() {
-        const isRegistered = await checkOnce();
-        if (isRegistered && config.platform === 'android' && !(await notifications.isBatteryRestricted())) {
-            await notifications.startService();
+        if (registration && !notifications.isServiceRunning()) {
+            await readSocket(registration, { closesWhenCaughtUp: true });
         }
     }
 
-    return { listen, checkOnce, runPeriodicCheck };
+    return { listen, checkOnce };
 }
 
 /** Call this when the bundle loads: the system can run either task with no screen. */
 export function registerPushTasks(adapters) {
     const receiver = createPushReceiver(adapters);
     adapters.notifications.registerService(receiver.listen);
-    adapters.backgroundTask.define(receiver.runPeriodicCheck);
+    adapters.backgroundTask.define(receiver.checkOnce);
 }

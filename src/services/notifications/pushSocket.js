@@ -34,6 +34,8 @@ export function readPushSocket({ network, clock, registration, signal, closesWhe
         function close({ code } = {}) {
             clock.clearTimeout(silenceTimer);
             signal?.removeEventListener('abort', close);
+            // On Android, `close` does nothing to a socket that is still connecting.
+            socket.onopen = () => socket.close();
             socket.onmessage = null;
             socket.onclose = null;
             socket.close();

@@ -104,13 +104,13 @@ test('on iOS the periodic task shows each push once', async () => {
     expect(getDisplayed(recipient)).toHaveLength(1);
 });
 
-test('after a reboot the periodic task starts the Android service again', async () => {
+test('the periodic task does not start the Android service', async () => {
     await signUpRecipient();
     await recipient.adapters.notifications.stopService();
 
     await recipient.adapters.backgroundTask.run();
 
-    expect(recipient.adapters.notifications.isServiceRunning()).toBe(true);
+    expect(recipient.adapters.notifications.isServiceRunning()).toBe(false);
 });
 
 test.each(['android', 'ios'])('a test notification arrives on %s while the app is open', async platform => {

@@ -1,3 +1,5 @@
+import { REQUEST_TIMEOUT_MS } from '~/global/limits';
+
 import { createFakeClock } from '../../../../dev/testing/fakeClock';
 import { readPushSocket, SILENCE_TIMEOUT_MS } from '../pushSocket';
 
@@ -48,4 +50,15 @@ test('close code 4001 reports the token as refused', async () => {
     socket.onclose({ code: 4001 });
 
     expect(await result).toMatchObject({ isUnauthorized: true });
+});
+
+test('a socket that opens after its timeout is closed and not authenticated', async () => {
+    const { clock, socket } = startReading();
+    await clock.advance(REQUEST_TIMEOUT_MS);
+    socket.close.mockClear();
+
+    socket.onopen();
+
+    expect(socket.send).not.toHaveBeenCalled();
+    expect(socket.close).toHaveBeenCalled();
 });
