@@ -6,6 +6,7 @@ import AppIcon from './AppIcon';
 import AppText from './AppText';
 import { TONES } from './tones';
 import Touchable from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 import { useAppTheme } from './useAppTheme';
 
 const DEFAULT_ICONS = {
@@ -19,6 +20,7 @@ const DEFAULT_ICONS = {
 export default function Banner({ tone = 'info', icon, title, text, actions = [], style, children }) {
     const { colors } = useAppTheme();
     const { foreground, background } = TONES[tone];
+    useAnnouncement(tone === 'error' && (title || text));
 
     return (
         <View

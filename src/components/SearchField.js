@@ -5,10 +5,12 @@ import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '~/g
 import AppIcon from './AppIcon';
 import IconButton from './IconButton';
 import { useAppTheme } from './useAppTheme';
+import { useInputAppearance } from './useInputAppearance';
 
 /** `label` is both the accessible name and the placeholder. */
 export default function SearchField({ label, value, onChangeText, style, ...inputProps }) {
-    const { colors, dark } = useAppTheme();
+    const { colors } = useAppTheme();
+    const appearanceProps = useInputAppearance();
     return (
         <View style={[styles.field, { backgroundColor: colors.surfaceRaised }, style]}>
             <AppIcon name="magnify" size={20} color="textSecondary" />
@@ -20,10 +22,7 @@ export default function SearchField({ label, value, onChangeText, style, ...inpu
                 autoCapitalize="none"
                 autoCorrect={false}
                 returnKeyType="search"
-                cursorColor={colors.accent}
-                selectionColor={colors.accent}
-                placeholderTextColor={colors.textSecondary}
-                keyboardAppearance={dark ? 'dark' : 'light'}
+                {...appearanceProps}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={[styles.input, { color: colors.text }]}
                 {...inputProps}

@@ -4,7 +4,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_FONT_SCALE, RADIUS, SPACING, TYPOGRAPHY } from '~/global/theme';
 
 import AppText from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 import { useAppTheme } from './useAppTheme';
+import { useInputAppearance } from './useInputAppearance';
 
 /** A labelled input. `error` replaces `hint` beneath it, and `right` is an element inside its trailing edge. */
 export default function TextField({
@@ -18,9 +20,11 @@ export default function TextField({
     style,
     ...inputProps
 }) {
-    const { colors, dark } = useAppTheme();
+    const { colors } = useAppTheme();
+    const appearanceProps = useInputAppearance();
     const [isFocused, setIsFocused] = useState(false);
     const focusBorderColor = isFocused ? colors.accent : colors.divider;
+    useAnnouncement(error);
 
     function handleFocus(event) {
         setIsFocused(true);
@@ -46,10 +50,7 @@ export default function TextField({
             >
                 <TextInput
                     aria-label={label}
-                    cursorColor={colors.accent}
-                    selectionColor={colors.accent}
-                    placeholderTextColor={colors.textSecondary}
-                    keyboardAppearance={dark ? 'dark' : 'light'}
+                    {...appearanceProps}
                     maxFontSizeMultiplier={MAX_FONT_SCALE}
                     onFocus={handleFocus}
                     onBlur={handleBlur}

@@ -8,6 +8,7 @@ import { RADIUS, SPACING } from '~/global/theme';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 import Touchable from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 import { useAppTheme } from './useAppTheme';
 
 /** Keeps a bottom toast above the composer and above a form's main button. */
@@ -15,6 +16,7 @@ const BOTTOM_OFFSET = 88;
 
 function StatusToast({ text, icon }) {
     const { colors } = useAppTheme();
+    useAnnouncement(text);
     return (
         <View role="alert" style={[styles.status, { backgroundColor: colors.inverseSurface }]}>
             {icon && <AppIcon name={icon} size={20} color="inverseOnSurface" />}
@@ -27,6 +29,8 @@ function StatusToast({ text, icon }) {
 
 function MessageToast({ text1: title, text2: text, props, onPress, hide }) {
     const { colors } = useAppTheme();
+    const label = `New message from ${title}`;
+    useAnnouncement(label);
 
     function handlePress() {
         hide();
@@ -35,7 +39,7 @@ function MessageToast({ text1: title, text2: text, props, onPress, hide }) {
 
     return (
         <View style={[styles.message, { backgroundColor: colors.sheet, borderColor: colors.divider }]}>
-            <Touchable aria-label={`New message from ${title}`} onPress={handlePress} style={styles.messageContent}>
+            <Touchable aria-label={label} onPress={handlePress} style={styles.messageContent}>
                 {props.avatar}
                 <View style={styles.messageText}>
                     <AppText variant="headline" numberOfLines={1}>

@@ -2,6 +2,7 @@ import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import AppText from '~/components/AppText';
 import { useAppTheme } from '~/components/ThemeProvider';
+import { useInputAppearance } from '~/components/useInputAppearance';
 import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '~/global/theme';
 
 import { isRightToLeft } from '../bubble/textAnalysis';
@@ -18,7 +19,8 @@ const MAX_SIZER_LENGTH = 600;
  * also fits text that arrives without typing: a restored draft, a message to edit, or the reset after sending.
  */
 export default function MessageInput({ ref, value, ...inputProps }) {
-    const { colors, dark } = useAppTheme();
+    const { colors } = useAppTheme();
+    const appearanceProps = useInputAppearance();
     const { fontScale } = useWindowDimensions();
     const maxHeight = MAX_LINE_COUNT * lineHeight * Math.min(fontScale, MAX_FONT_SCALE) + 2 * PADDING_Y;
 
@@ -32,10 +34,7 @@ export default function MessageInput({ ref, value, ...inputProps }) {
                 multiline
                 aria-label="Message"
                 placeholder="Message"
-                placeholderTextColor={colors.textSecondary}
-                cursorColor={colors.accent}
-                selectionColor={colors.accent}
-                keyboardAppearance={dark ? 'dark' : 'light'}
+                {...appearanceProps}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 autoComplete="off"
                 textAlignVertical="top"
