@@ -1,8 +1,10 @@
 import { Camera } from 'expo-camera';
 
+import { getPermissionStatus } from './permissionStatus';
+
 export function createCameraPermission() {
     return {
-        getStatus: async () => (await Camera.getCameraPermissionsAsync()).status,
+        getStatus: async () => getPermissionStatus(await Camera.getCameraPermissionsAsync()),
         request: async () => (await Camera.requestCameraPermissionsAsync()).status,
     };
 }

@@ -10,10 +10,16 @@ jest.mock('expo-camera', () => ({
 }));
 
 test('reading the camera permission opens no dialog', async () => {
-    Camera.getCameraPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
+    Camera.getCameraPermissionsAsync.mockResolvedValue({ status: 'undetermined', granted: false, canAskAgain: true });
 
     expect(await createCameraPermission().getStatus()).toBe('undetermined');
     expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('an expired one-time camera permission can be requested again', async () => {
+    Camera.getCameraPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false, canAskAgain: true });
+
+    expect(await createCameraPermission().getStatus()).toBe('undetermined');
 });
 
 test("requesting the camera permission returns the user's answer", async () => {

@@ -1,4 +1,4 @@
-import { Share } from 'react-native';
+import { AppState, Platform, Share } from 'react-native';
 import * as Linking from 'expo-linking';
 
 import { createLinking } from '../linking';
@@ -16,10 +16,30 @@ test('a subscriber receives the URL of a link event', () => {
     expect(listener).toHaveBeenCalledWith('tacet://invite');
 });
 
-test('text is shared as `message`, the field that both platforms send', async () => {
-    jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.dismissedAction });
+describe('sharing text', () => {
+    let addAppStateListener;
+    beforeEach(() => {
+        jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+        addAppStateListener = jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove() {} });
+    });
 
-    await createLinking().shareText('tacet://invite');
+    const setAppState = state => addAppStateListener.mock.lastCall[1](state);
 
-    expect(Share.share).toHaveBeenCalledWith({ message: 'tacet://invite' });
+    test('uses `message`, the field that both platforms send', async () => {
+        const sharing = createLinking().shareText('tacet://invite');
+        setAppState('active');
+        await sharing;
+
+        expect(Share.share).toHaveBeenCalledWith({ message: 'tacet://invite' });
+    });
+
+    test('lasts through the background state on Android only', async () => {
+        const onClosed = jest.fn();
+        createLinking().shareText('tacet://invite').then(onClosed);
+
+        setAppState('background');
+        await new Promise(setImmediate);
+
+        expect(onClosed).toHaveBeenCalledTimes(Platform.OS === 'android' ? 0 : 1);
+    });
 });

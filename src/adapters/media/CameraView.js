@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef } from 'react';
 import { CameraView as ExpoCameraView } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 
 import { convertUriToPath } from './fileUri';
 
@@ -11,6 +12,8 @@ const VIDEO_BITS_PER_SECOND = 3_000_000;
  */
 export default function CameraView({ ref, mode, facing, isFlashOn, isMuted, onReady, onError, style }) {
     const cameraRef = useRef(null);
+    // The screen timeout would lock the app and end a recording.
+    useKeepAwake('camera', { suppressDeactivateWarnings: true });
 
     useImperativeHandle(
         ref,

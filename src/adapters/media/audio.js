@@ -8,11 +8,14 @@ import {
     requestRecordingPermissionsAsync,
     setAudioModeAsync,
 } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
+import { getPermissionStatus } from '../permissionStatus';
 import { convertUriToPath } from './fileUri';
 
 const PLAYER_UPDATE_INTERVAL_MS = 100;
 const SILENCE_DECIBELS = -160;
+const RECORDING_TAG = 'recording';
 
 function getRecordingOptions() {
     return {
@@ -32,12 +35,9 @@ function setAudioMode({ allowsRecording }) {
     return setAudioModeAsync({ allowsRecording, playsInSilentMode: true, interruptionMode: 'doNotMix' });
 }
 
-/** Android reports 'denied' after one refusal, although the system dialog can still be shown. */
-function getPermissionStatus({ granted, canAskAgain }) {
-    if (granted) {
-        return 'granted';
-    }
-    return canAskAgain ? 'undetermined' : 'denied';
+/** The screen timeout would lock the app and end the audio. Android rejects the call once its activity is gone. */
+function setKeepAwake(tag, isEnabled) {
+    (isEnabled ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag)).catch(() => {});
 }
 
 export function createAudio() {
@@ -51,6 +51,7 @@ export function createAudio() {
             const recorder = new AudioModule.AudioRecorder(getRecordingOptions());
             await recorder.prepareToRecordAsync();
             recorder.record();
+            setKeepAwake(RECORDING_TAG, true);
             return {
                 getLevelDecibels: () => recorder.getStatus().metering ?? SILENCE_DECIBELS,
                 async stop() {
@@ -58,6 +59,7 @@ export function createAudio() {
                         await recorder.stop();
                         return { path: convertUriToPath(recorder.uri) };
                     } finally {
+                        setKeepAwake(RECORDING_TAG, false);
                         recorder.release();
                         // While recording is allowed, iOS routes playback to the earpiece.
                         await setAudioMode({ allowsRecording: false });
@@ -70,19 +72,21 @@ export function createAudio() {
         async createPlayer({ uri, onStatus }) {
             await setAudioMode({ allowsRecording: false });
             const player = createAudioPlayer({ uri }, { updateInterval: PLAYER_UPDATE_INTERVAL_MS });
-            const subscription = player.addListener('playbackStatusUpdate', status =>
+            const subscription = player.addListener('playbackStatusUpdate', status => {
+                setKeepAwake(uri, status.playing);
                 onStatus({
                     positionMs: status.currentTime * 1000,
                     isPlaying: status.playing,
                     isFinished: status.didJustFinish,
-                }),
-            );
+                });
+            });
             return {
                 play: () => player.play(),
                 pause: () => player.pause(),
                 seekTo: positionMs => player.seekTo(positionMs / 1000),
                 release() {
                     subscription.remove();
+                    setKeepAwake(uri, false);
                     player.pause();
                     player.remove();
                     player.release();

@@ -1,7 +1,8 @@
 import { getAccountDirectory, getExportDirectory, getStagingDirectory, getViewingDirectory } from './paths';
 
+/** A path that cannot be removed is skipped: on iOS the list also holds temporary files that the system owns. */
 export async function removeLibraryCopies(files) {
-    await Promise.all((await files.listLibraryCopies()).map(path => files.remove(path)));
+    await Promise.allSettled((await files.listLibraryCopies()).map(path => files.remove(path)));
 }
 
 /** Removes all plaintext and unfinished imports of the previous process. Call it at launch, before any import. */

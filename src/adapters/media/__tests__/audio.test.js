@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { AudioModule, createAudioPlayer, getRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { createAudio } from '../audio';
 
@@ -20,7 +21,14 @@ jest.mock('expo-audio', () => ({
     setAudioModeAsync: jest.fn(),
 }));
 
+jest.mock('expo-keep-awake', () => ({
+    activateKeepAwakeAsync: jest.fn(async () => {}),
+    deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
 const audio = createAudio();
+
+beforeEach(() => jest.clearAllMocks());
 
 test.each([
     [{ granted: true, canAskAgain: true }, 'granted'],
@@ -68,4 +76,27 @@ test('a player converts between seconds and milliseconds', async () => {
 
     expect(nativePlayer.seekTo).toHaveBeenCalledWith(2.5);
     expect(onStatus).toHaveBeenCalledWith({ positionMs: 1500, isPlaying: true, isFinished: false });
+});
+
+test('the screen stays on until a recording stops', async () => {
+    const recording = await audio.startRecording();
+    expect(deactivateKeepAwake).not.toHaveBeenCalled();
+
+    await recording.stop();
+
+    expect(deactivateKeepAwake.mock.calls).toEqual(activateKeepAwakeAsync.mock.calls);
+    expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+});
+
+test('the screen stays on while a player plays', async () => {
+    const nativePlayer = { addListener: jest.fn() };
+    createAudioPlayer.mockReturnValue(nativePlayer);
+    await audio.createPlayer({ uri: 'file:///voice.m4a', onStatus: jest.fn() });
+    const [, reportStatus] = nativePlayer.addListener.mock.lastCall;
+
+    reportStatus({ playing: true });
+    reportStatus({ playing: false });
+
+    expect(activateKeepAwakeAsync.mock.calls).toEqual([['file:///voice.m4a']]);
+    expect(deactivateKeepAwake.mock.calls).toEqual([['file:///voice.m4a']]);
 });

@@ -1,11 +1,13 @@
 import { createRef } from 'react';
 import { render, screen } from '@testing-library/react-native';
 import { CameraView as ExpoCameraView } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import Video from 'react-native-video';
 
 import CameraView from '../CameraView';
 import VideoPlayer from '../VideoPlayer';
 
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('react-native-video', () => jest.fn(() => null));
 jest.mock('expo-camera', () => ({
     CameraView: class extends require('react').Component {
@@ -43,6 +45,14 @@ test.each([
     ['video', { mode: 'video', flash: 'off', enableTorch: true }],
 ])('the flash in %s mode sets %j', (mode, expectedProps) => {
     expect(renderCamera({ mode, isFlashOn: true }).nativeCamera.props).toMatchObject(expectedProps);
+});
+
+test('the screen stays on while the camera is open', () => {
+    useKeepAwake.mockClear();
+
+    renderCamera({ mode: 'video' });
+
+    expect(useKeepAwake).toHaveBeenCalled();
 });
 
 test('a video plays neither in the background nor on another screen', () => {
