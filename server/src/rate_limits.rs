@@ -11,24 +11,40 @@ use crate::config::RateConfig;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::http::ClientAddress;
 
-pub struct RateLimit<Key: Hash + Eq + Clone>(DefaultKeyedRateLimiter<Key>);
+pub struct RateLimit<Key: Hash + Eq + Clone> {
+    limiter: DefaultKeyedRateLimiter<Key>,
+    burst_size: NonZeroU32,
+}
 
 impl<Key: Hash + Eq + Clone> RateLimit<Key> {
     fn per_minute(request_count: NonZeroU32) -> Self {
-        Self(RateLimiter::keyed(Quota::per_minute(request_count)))
+        Self {
+            limiter: RateLimiter::keyed(Quota::per_minute(request_count)),
+            burst_size: request_count,
+        }
     }
 
     /// Counts one request for `key`, or fails with `rate_limited` and `retry_after_seconds`.
     pub fn check(&self, key: &Key) -> ApiResult<()> {
-        self.0.check_key(key).map_err(|denial| {
-            let delay = denial.wait_time_from(self.0.clock().now());
-            ApiError::with_retry_after(ErrorCode::RateLimited, delay)
-        })
+        self.check_many(key, NonZeroU32::MIN)
+    }
+
+    /// Counts `request_count` requests at once, but at most one minute's allowance.
+    pub fn check_many(&self, key: &Key, request_count: NonZeroU32) -> ApiResult<()> {
+        let decision = self
+            .limiter
+            .check_key_n(key, request_count.min(self.burst_size));
+        decision
+            .expect("the count fits burst_size")
+            .map_err(|denial| {
+                let delay = denial.wait_time_from(self.limiter.clock().now());
+                ApiError::with_retry_after(ErrorCode::RateLimited, delay)
+            })
     }
 
     fn remove_idle_keys(&self) {
-        self.0.retain_recent();
-        self.0.shrink_to_fit();
+        self.limiter.retain_recent();
+        self.limiter.shrink_to_fit();
     }
 }
 

@@ -1,6 +1,7 @@
 //! An authenticated socket: passes its frames to the batch workers, and writes out its mailbox.
 
 use std::io::ErrorKind;
+use std::num::NonZeroU32;
 use std::ops::ControlFlow::{self, Break, Continue};
 use std::sync::Arc;
 use std::time::Duration;
@@ -12,8 +13,8 @@ use tokio::time::{Instant, MissedTickBehavior, interval_at};
 use super::Delivery;
 use super::ack_writer::AckJob;
 use super::frames::{
-    ClientFrame, CloseReason, SendErrorCode, SendFrame, SendRefusedFrame, ServerFrame,
-    describe_invalid_frame,
+    ClientFrame, CloseReason, SendErrorCode, SendFrame, ServerFrame, describe_invalid_frame,
+    describe_rate_limited_frame,
 };
 use super::mailbox::{Mailbox, MailboxOutput};
 use super::presence::PresenceJob;
@@ -28,6 +29,9 @@ const IDLE_CHECK_INTERVAL: Duration = Duration::from_secs(45);
 /// the minimum, which also bounds their number.
 const INBOUND_BUDGET_BYTES: usize = 256 * 1024;
 const MIN_FRAME_COST_BYTES: usize = 8 * 1024;
+
+/// A frame counts against the send rate once for each this many bytes.
+const BYTES_PER_COUNTED_SEND: usize = 64 * 1024;
 
 const MAX_SMALL_ROOM_ENVELOPE_COUNT: usize = 32;
 
@@ -119,7 +123,13 @@ impl<'a> Connection<'a> {
 
     async fn handle_frame(&self, text: &str) -> Step {
         let key_id = self.mailbox.identity.key_id;
+        // Parsing is the expensive part of a large frame, so that one is counted first, valid or not.
+        let is_large = text.len() > BYTES_PER_COUNTED_SEND;
+        if is_large && !self.admit_frame(text) {
+            return Continue(());
+        }
         match serde_json::from_str(text) {
+            Ok(ClientFrame::Send(_)) if !is_large && !self.admit_frame(text) => {}
             Ok(ClientFrame::Send(frame)) => {
                 let inbound_permit = self.acquire_inbound_permit(text.len()).await;
                 self.submit_send(frame, inbound_permit);
@@ -151,22 +161,23 @@ impl<'a> Connection<'a> {
         Continue(())
     }
 
+    /// Counts the frame against the account's send rate. Over the limit, answers it and returns false.
+    fn admit_frame(&self, text: &str) -> bool {
+        let send_count = text.len().div_ceil(BYTES_PER_COUNTED_SEND) as u32;
+        let send_count = NonZeroU32::new(send_count).unwrap_or(NonZeroU32::MIN);
+        let rate_limit = &self.delivery.state.rate_limits.send;
+        let result = rate_limit.check_many(&self.mailbox.identity.account_id, send_count);
+        if let Err(error) = &result {
+            self.mailbox.push_frame(&describe_rate_limited_frame(
+                text,
+                error.retry_after_seconds,
+            ));
+        }
+        result.is_ok()
+    }
+
     fn submit_send(&self, frame: SendFrame, inbound_permit: OwnedSemaphorePermit) {
         let identity = &self.mailbox.identity;
-        if let Err(error) = self
-            .delivery
-            .state
-            .rate_limits
-            .send
-            .check(&identity.account_id)
-        {
-            return self
-                .mailbox
-                .push_frame(&ServerFrame::SendRefused(SendRefusedFrame {
-                    retry_after_seconds: error.retry_after_seconds,
-                    ..SendRefusedFrame::new(frame.message_id, SendErrorCode::RateLimited)
-                }));
-        }
         let pending_send = Arc::new(PendingSend {
             sender: self.mailbox.clone(),
             message_id: frame.message_id,

@@ -230,21 +230,42 @@ impl From<CloseReason> for actix_ws::CloseReason {
 
 /// Answers a frame that did not parse. A `send` is refused by ID, so that its client stops waiting.
 pub fn describe_invalid_frame(text: &str) -> ServerFrame<'static> {
-    #[derive(Deserialize)]
-    struct FrameHeader {
-        r#type: String,
-        message_id: Uuid,
-    }
-
-    match serde_json::from_str::<FrameHeader>(text) {
-        Ok(header) if header.r#type == "send" => ServerFrame::SendRefused(SendRefusedFrame::new(
-            header.message_id,
+    match find_send_message_id(text) {
+        Some(message_id) => ServerFrame::SendRefused(SendRefusedFrame::new(
+            message_id,
             SendErrorCode::InvalidRequest,
         )),
-        _ => ServerFrame::Error {
+        None => ServerFrame::Error {
             error_code: ErrorCode::InvalidRequest,
         },
     }
+}
+
+pub fn describe_rate_limited_frame(
+    text: &str,
+    retry_after_seconds: Option<u64>,
+) -> ServerFrame<'static> {
+    match find_send_message_id(text) {
+        Some(message_id) => ServerFrame::SendRefused(SendRefusedFrame {
+            retry_after_seconds,
+            ..SendRefusedFrame::new(message_id, SendErrorCode::RateLimited)
+        }),
+        None => ServerFrame::Error {
+            error_code: ErrorCode::RateLimited,
+        },
+    }
+}
+
+/// Skips every other field, so it allocates nothing for them.
+fn find_send_message_id(text: &str) -> Option<Uuid> {
+    #[derive(Deserialize)]
+    struct FrameHeader<'a> {
+        r#type: &'a str,
+        message_id: Uuid,
+    }
+
+    let header: FrameHeader = serde_json::from_str(text).ok()?;
+    (header.r#type == "send").then_some(header.message_id)
 }
 
 fn serialize_base64<S: Serializer>(bytes: &[u8], serializer: S) -> Result<S::Ok, S::Error> {

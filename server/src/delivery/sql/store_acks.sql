@@ -18,21 +18,22 @@ deleted_envelopes AS (
     WHERE ctid = ANY (ARRAY(SELECT ctid FROM acknowledged_envelopes WHERE causes_receipt))
     RETURNING sender_key_id, message_id, recipient_account_id
 ),
+deleted_envelopes_without_receipt AS (
+    DELETE FROM envelopes
+    WHERE ctid = ANY (ARRAY(SELECT ctid FROM acknowledged_envelopes WHERE NOT causes_receipt))
+    RETURNING sender_key_id, message_id, recipient_account_id
+),
 deleted_pushes AS (
     DELETE FROM pending_pushes
     WHERE ctid = ANY (ARRAY(
         SELECT push.ctid
-        FROM deleted_envelopes
+        FROM (TABLE deleted_envelopes UNION ALL TABLE deleted_envelopes_without_receipt) AS envelope
         CROSS JOIN LATERAL (
             SELECT ctid FROM pending_pushes
             WHERE account_id = recipient_account_id AND subject_id = message_id
             OFFSET 0
         ) AS push
     ))
-),
-deleted_envelopes_without_receipt AS (
-    DELETE FROM envelopes
-    WHERE ctid = ANY (ARRAY(SELECT ctid FROM acknowledged_envelopes WHERE NOT causes_receipt))
 ),
 deleted_receipts AS (
     DELETE FROM receipts

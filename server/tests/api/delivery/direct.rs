@@ -198,6 +198,18 @@ async fn a_send_over_the_rate_limit_says_when_to_retry() {
 }
 
 #[tokio::test]
+async fn a_large_frame_counts_as_several_sends() {
+    let app = TestApp::start_with(&[("TACET_RATE_SEND_PER_MINUTE", "3")]).await;
+    let (alice, bob) = (app.sign_up("alice").await, app.sign_up("bob").await);
+    let mut socket = alice.connect().await;
+    let mut large_send = build_direct_send(&alice, &[&bob]);
+    large_send["envelopes"][0]["ciphertext"] = json!(BASE64_STANDARD.encode(vec![0; 64 * 1024]));
+    socket.store_message(&large_send).await;
+
+    socket.expect_refusal(&large_send, "rate_limited").await;
+}
+
+#[tokio::test]
 async fn envelopes_and_receipts_expire_after_30_days() {
     let (app, alice, bob) = start_with_two_users().await;
     let send = build_direct_send(&alice, &[&bob, &bob.add_device().await]);

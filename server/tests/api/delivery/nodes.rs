@@ -1,3 +1,5 @@
+use serde_json::json;
+
 use super::{execute_sql, insert_envelopes, start_with_two_users, wait_for_row_count};
 use crate::helpers::{TestApp, build_direct_send};
 
@@ -153,7 +155,7 @@ async fn a_stopping_node_commits_the_acks_that_it_has_received() {
     let envelope = socket.expect_envelope(&send).await;
     socket.acknowledge_envelope(&envelope).await;
     socket
-        .send_frame(&serde_json::json!({ "type": "presence", "is_active": false }))
+        .send_frame(&json!({ "type": "presence", "is_active": false }))
         .await;
     socket.expect_frame("presence_ack").await;
 

@@ -1,7 +1,8 @@
 use serde_json::json;
 
 use super::{
-    pause_envelope_inserts, start_with_two_users, wait_for_paused_batch, wait_for_row_count,
+    execute_sql, pause_envelope_inserts, start_with_two_users, wait_for_paused_batch,
+    wait_for_row_count,
 };
 use crate::helpers::{TestApp, TestSocket, TestUser, build_direct_send};
 
@@ -130,7 +131,7 @@ async fn the_sweep_deletes_envelopes_that_an_interrupted_purge_left() {
         .await
         .store_message(&build_direct_send(&alice, &[&bob]))
         .await;
-    super::execute_sql(&app, "DELETE FROM accounts WHERE username = 'bob'").await;
+    execute_sql(&app, "DELETE FROM accounts WHERE username = 'bob'").await;
 
     app.run_sweeps().await;
 

@@ -117,6 +117,25 @@ async fn a_message_that_another_device_stored_is_not_pushed() {
 }
 
 #[tokio::test]
+async fn a_message_that_a_device_rejected_is_not_pushed() {
+    let fixture = Fixture::start().await;
+    fixture.record_heartbeat(&fixture.recipient).await;
+    let frame = send_message(&fixture.sender, &[&fixture.recipient]).await;
+    let mut socket = fixture.recipient.connect().await;
+    let envelope = socket.expect_envelope(&frame).await;
+
+    let ack = json!({ "type": "ack", "rejected_envelope_ids": [envelope["id"]] });
+    socket.send_frame(&ack).await;
+    wait_until("the ack commits", async || {
+        fixture.app.count_rows("envelopes").await == 0
+    })
+    .await;
+    fixture.advance_seconds(60);
+
+    assert_eq!(fixture.collect_pushes(&fixture.recipient).await, []);
+}
+
+#[tokio::test]
 async fn two_nodes_and_two_tokens_make_one_gateway_call() {
     let fixture = Fixture::start().await;
     let _second_node = fixture.app.start_node().await;
