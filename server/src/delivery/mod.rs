@@ -39,7 +39,7 @@ use uuid::Uuid;
 
 pub use cleanup::{delete_expired, purge_account, purge_device_keys};
 pub use frames::{ClientFrame, CloseReason, ServerFrame};
-pub use notices::{Hint, Notice, publish_hint, publish_notices, publish_sessions_changed};
+pub use notices::{Hint, publish_hint, publish_push, publish_sessions_changed};
 pub use pools::BATCH_SETTINGS;
 pub use presence::PRESENCE_DURATION;
 pub use send::derive_direct_conversation_id;

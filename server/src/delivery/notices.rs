@@ -75,6 +75,21 @@ pub async fn publish_hint(
     publish_notices(connection, notices.collect()).await
 }
 
+/// Writes `push` to the sessions' push sockets, on every node, when the transaction commits.
+pub async fn publish_push(
+    connection: &mut PgConnection,
+    session_ids: &[Uuid],
+    push: Push,
+) -> sqlx::Result<()> {
+    let notices = session_ids
+        .chunks(MAX_IDS_PER_NOTICE)
+        .map(|chunk| Notice::Push {
+            session_ids: chunk.to_vec(),
+            push: push.clone(),
+        });
+    publish_notices(connection, notices.collect()).await
+}
+
 /// Closes the account's sockets whose session has ended, on every node, when the transaction commits.
 pub async fn publish_sessions_changed(
     connection: &mut PgConnection,

@@ -31,7 +31,7 @@ pub async fn run_dispatcher(pool: PgPool, state: Data<AppState>) {
     }
 }
 
-/// Calls the gateway once for each pending push of an inactive account.
+/// Passes each pending push of an inactive account to the gateway, once.
 pub async fn dispatch_due_pushes(pool: &PgPool, state: &AppState) -> sqlx::Result<()> {
     loop {
         let mut transaction = pool.begin().await?;
@@ -41,7 +41,7 @@ pub async fn dispatch_due_pushes(pool: &PgPool, state: &AppState) -> sqlx::Resul
             let push = Push::new(due_push.conversation_id);
             state
                 .push_gateway
-                .send(&mut transaction, due_push.account_id, push)
+                .send_to_accounts(&mut transaction, &due_push.account_ids, push)
                 .await?;
         }
         transaction.commit().await?;

@@ -22,6 +22,22 @@ pub trait PushGateway: Send + Sync {
         account_id: Uuid,
         push: Push,
     ) -> BoxFuture<'a, sqlx::Result<()>>;
+
+    /// Sends `push` to each account. A gateway overrides this if it can reach a room's members in
+    /// fewer steps, because the pushes of all other conversations wait meanwhile.
+    fn send_to_accounts<'a>(
+        &'a self,
+        connection: &'a mut PgConnection,
+        account_ids: &'a [Uuid],
+        push: Push,
+    ) -> BoxFuture<'a, sqlx::Result<()>> {
+        Box::pin(async move {
+            for &account_id in account_ids {
+                self.send(connection, account_id, push.clone()).await?;
+            }
+            Ok(())
+        })
+    }
 }
 
 /// A session's one push token. It ends with the session.

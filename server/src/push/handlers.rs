@@ -83,7 +83,7 @@ pub async fn send_test_push(
 ) -> ApiResult<HttpResponse> {
     state.rate_limits.lookup.check(&session.account_id)?;
     let mut transaction = pool.begin().await?;
-    store::keep_test_push(&mut transaction, session.id, state.clock.now()).await?;
+    store::queue_test_push(&mut transaction, session.id, state.clock.now()).await?;
     let push = Push::new(Uuid::nil());
     state
         .push_gateway

@@ -11,8 +11,9 @@ const RETENTION: TimeDelta = TimeDelta::days(30);
 /// Lets one node at a time claim pushes, so that two cannot split the tokens of one message.
 const DISPATCH_LOCK_ID: i64 = 0x7ace8;
 
+/// One message or hint, with the accounts to notify of it.
 pub struct DuePush {
-    pub account_id: Uuid,
+    pub account_ids: Vec<Uuid>,
     pub conversation_id: Uuid,
 }
 
@@ -55,11 +56,11 @@ pub async fn find_token(pool: &PgPool, token_hash: &[u8]) -> sqlx::Result<Option
 
 pub async fn list_token_session_ids(
     connection: &mut PgConnection,
-    account_id: Uuid,
+    account_ids: &[Uuid],
 ) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
-        "SELECT session_id FROM push_tokens WHERE account_id = $1",
-        account_id
+        "SELECT session_id FROM push_tokens WHERE account_id = ANY ($1)",
+        account_ids
     )
     .fetch_all(connection)
     .await
@@ -91,8 +92,8 @@ pub async fn queue_room_pushes(
     Ok(())
 }
 
-/// Keeps a test push, which has the nil conversation ID, for a device whose socket is not open.
-pub async fn keep_test_push(
+/// Queues a test push, which has the nil conversation ID, for a device whose socket is not open.
+pub async fn queue_test_push(
     connection: &mut PgConnection,
     session_id: Uuid,
     now: DateTime<Utc>,
@@ -144,9 +145,9 @@ pub async fn claim_due_pushes(
                ))
                RETURNING account_id, subject_id, conversation_id
            )
-           SELECT account_id AS "account_id!", conversation_id AS "conversation_id!"
+           SELECT array_agg(DISTINCT account_id) AS "account_ids!", conversation_id AS "conversation_id!"
            FROM claimed_pushes
-           GROUP BY account_id, subject_id, conversation_id"#,
+           GROUP BY subject_id, conversation_id"#,
         DISPATCH_LOCK_ID,
         now - PRESENCE_DURATION,
         max_count as i64,

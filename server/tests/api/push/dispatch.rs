@@ -9,7 +9,7 @@ use uuid::Uuid;
 
 use super::recording_push_gateway::RecordingPushGateway;
 use super::{register_push_token, send_message, store_on_device};
-use crate::helpers::{TestApp, TestUser, build_direct_send, wait_until};
+use crate::helpers::{TestApp, TestRoom, TestUser, build_direct_send, build_room_send, wait_until};
 
 struct Fixture {
     app: TestApp,
@@ -62,17 +62,11 @@ impl Fixture {
         self.app.clock.advance(TimeDelta::seconds(seconds));
     }
 
-    /// `recipient` creates a room, and `sender` asks to join. Returns the room and request IDs.
-    async fn request_to_join(&self) -> (Uuid, Value) {
-        let room_id = Uuid::new_v4();
-        let room = json!({ "id": room_id, "name_ciphertext": "A".repeat(64) });
-        self.recipient
-            .post("/rooms", &room)
-            .await
-            .expect_status(201);
-        let path = format!("/rooms/{room_id}/join-requests");
-        let request = self.sender.post(&path, &json!({})).await.expect_status(201);
-        (room_id, request["id"].clone())
+    /// `recipient` creates a room, and `sender` asks to join. Returns the room and the request ID.
+    async fn request_to_join(&self) -> (TestRoom, Uuid) {
+        let room = TestRoom::create(&self.recipient, None).await;
+        let request_id = room.create_request(&self.sender).await;
+        (room, request_id)
     }
 }
 
@@ -148,6 +142,28 @@ async fn two_nodes_and_two_tokens_make_one_gateway_call() {
 }
 
 #[tokio::test]
+async fn a_room_message_is_pushed_only_to_the_inactive_members() {
+    let fixture = Fixture::start().await;
+    let Fixture {
+        sender, recipient, ..
+    } = &fixture;
+    let active_member = fixture.app.sign_up("active").await;
+    let room = TestRoom::create(recipient, None).await;
+    fixture.app.execute_sql(
+        "INSERT INTO room_members SELECT rooms.id, accounts.id, 'member', now() FROM rooms, accounts
+         ON CONFLICT DO NOTHING",
+    ).await;
+    register_push_token(&active_member).await;
+    fixture.record_heartbeat(&active_member).await;
+
+    let frame = build_room_send(room.id, &[recipient, &active_member]);
+    sender.connect().await.store_message(&frame).await;
+
+    assert_eq!(fixture.wait_for_push(recipient).await, [Push::new(room.id)]);
+    assert_eq!(fixture.collect_pushes(&active_member).await, []);
+}
+
+#[tokio::test]
 async fn a_silent_payload_is_not_pushed() {
     let fixture = Fixture::start().await;
     let mut frame = build_direct_send(&fixture.sender, &[&fixture.recipient]);
@@ -184,30 +200,26 @@ async fn a_blocked_senders_message_is_not_pushed() {
 async fn a_join_request_is_pushed_to_the_admin() {
     let fixture = Fixture::start().await;
 
-    let (room_id, _) = fixture.request_to_join().await;
+    let (room, _) = fixture.request_to_join().await;
 
     assert_eq!(
         fixture.wait_for_push(&fixture.recipient).await,
-        [Push::new(room_id)]
+        [Push::new(room.id)]
     );
 }
 
 #[tokio::test]
 async fn a_decision_is_pushed_to_the_requester() {
     let fixture = Fixture::start().await;
-    let (room_id, request_id) = fixture.request_to_join().await;
+    let (room, request_id) = fixture.request_to_join().await;
 
-    let decision = json!({ "request_ids": [request_id], "status": "rejected" });
-    let path = format!("/rooms/{room_id}/join-decisions");
-    fixture
-        .recipient
-        .post(&path, &decision)
+    room.decide_requests(&fixture.recipient, &[request_id], "rejected")
         .await
         .expect_status(200);
 
     assert_eq!(
         fixture.wait_for_push(&fixture.sender).await,
-        [Push::new(room_id)]
+        [Push::new(room.id)]
     );
 }
 

@@ -1,10 +1,12 @@
 //! The production gateway and its socket.
 
 use serde_json::{Value, json};
+use sqlx::postgres::PgListener;
+use tokio::time::timeout;
 use uuid::Uuid;
 
 use super::{register_push_token, send_message, store_on_device};
-use crate::helpers::{TestApp, TestSocket, TestUser, wait_until};
+use crate::helpers::{TestApp, TestSocket, TestUser, WAIT_TIMEOUT, wait_until};
 
 async fn open_push_socket(server_url: &str, token: &str) -> TestSocket {
     let mut socket = TestSocket::open_path(server_url, "/push").await;
@@ -44,6 +46,37 @@ async fn a_push_reaches_a_socket_on_another_node() {
         socket.receive_frame().await,
         json!({ "type": "push", "title": "New message", "conversation_id": frame["conversation_id"] })
     );
+}
+
+#[tokio::test]
+async fn a_push_to_250_tokens_of_50_accounts_shares_its_notices() {
+    let app = TestApp::start().await;
+    let mut listener = PgListener::connect_with(&app.pool).await.unwrap();
+    listener.listen("tacet_delivery").await.unwrap();
+
+    app.execute_sql(
+        "INSERT INTO accounts SELECT gen_random_uuid(), 'member' || generate_series(1, 50), now();
+         INSERT INTO device_keys (id, account_id, public_key, fingerprint, created_at)
+             SELECT gen_random_uuid(), id, int4send(generate_series(1, 5)), '', now() FROM accounts;
+         INSERT INTO sessions SELECT id, uuid_send(id), id FROM device_keys;
+         INSERT INTO push_tokens SELECT id, account_id, uuid_send(id), 'android' FROM device_keys;
+         INSERT INTO pending_pushes (created_at, account_id, subject_id, session_id, conversation_id)
+             SELECT now(), account_id, md5('message')::uuid, session_id, md5('room')::uuid
+             FROM push_tokens",
+    )
+    .await;
+
+    let (mut notice_count, mut session_count) = (0, 0);
+    while session_count < 250 {
+        let notification = timeout(WAIT_TIMEOUT, listener.recv())
+            .await
+            .unwrap()
+            .unwrap();
+        let notice: Value = serde_json::from_str(notification.payload()).unwrap();
+        notice_count += 1;
+        session_count += notice["Push"]["session_ids"].as_array().unwrap().len();
+    }
+    assert!(notice_count < 10, "got {notice_count} notices");
 }
 
 #[tokio::test]
