@@ -24,8 +24,8 @@ export function createServices(adapters) {
     const secrets = createSecrets(adapters);
     const foreground = createForegroundMonitor(adapters);
     const lockout = createLockout({ secrets, clock: adapters.clock });
-    const localData = createLocalData({ adapters, secrets, settings });
     const attachmentImporter = createAttachmentImporter({ adapters });
+    const localData = createLocalData({ adapters, secrets, settings, attachmentImporter });
     const session = createSession({ adapters, secrets, events, foreground, attachmentImporter });
     const serverAddress = createServerAddress({ adapters, settings, session });
     const lock = createLock({ adapters, secrets, session, lockout, foreground });

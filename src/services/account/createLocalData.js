@@ -1,11 +1,12 @@
 import { eraseAttachmentFiles } from '../attachments';
 
 /** Erases what accounts have left on this device. */
-export function createLocalData({ adapters, secrets, settings }) {
+export function createLocalData({ adapters, secrets, settings, attachmentImporter }) {
     /** The keys go first: whatever an interruption leaves behind can no longer be decrypted. */
     async function erase(namespace) {
         await secrets.remove(namespace, 'keys');
         await adapters.keyValueStorage.open(namespace).clear();
+        attachmentImporter.listEntries(namespace).forEach(entry => attachmentImporter.removeEntry(entry.fileId));
         await eraseAttachmentFiles(adapters, namespace);
         await secrets.erase(namespace);
     }

@@ -29,7 +29,6 @@ export function createApi({ token, ...options }) {
     return {
         serverUrl,
         getAuthorizationHeader,
-        getHealth: () => http.get('/health'),
 
         /** @returns {Promise<UsernameAvailability>} */
         getUsernameAvailability: username => http.get(path`/usernames/${username}`),

@@ -1,6 +1,7 @@
+import { generateUuid } from '../crypto/randomUuid';
 import { downloadBlob } from './blobDownload';
 import { throwIfAborted } from './fileStreams';
-import { generateFileId, getAttachmentPaths } from './paths';
+import { getAttachmentPaths } from './paths';
 import { createTransferQueue } from './transferQueue';
 import { createVideoPoster } from './videoPoster';
 
@@ -73,7 +74,7 @@ export function createDownloads(dependencies) {
     });
 
     async function enqueue(transaction, { key, local }) {
-        await patchLocal(transaction, key, { fileId: local.fileId ?? generateFileId(crypto), downloadErrorCode: null });
+        await patchLocal(transaction, key, { fileId: local.fileId ?? generateUuid(crypto), downloadErrorCode: null });
         await queue.add(transaction, { messageKey: key, orderingKey: key });
     }
 

@@ -3,7 +3,7 @@ import { AppError } from '~/global/errors';
 import { createDocumentSource, createMediaSource, createVoiceSource } from './sources';
 import { recordVoice } from './voiceRecording';
 
-export const MAX_DRAFT_ATTACHMENT_COUNT = 30;
+const MAX_DRAFT_ATTACHMENT_COUNT = 30;
 
 /**
  * Adds picked, captured and recorded files to a conversation's draft. From the moment a picker or recorder opens, only

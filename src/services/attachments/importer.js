@@ -4,8 +4,9 @@ import pLimit from 'p-limit';
 import { AppError } from '~/global/errors';
 import { MAX_ATTACHMENT_BYTES } from '~/global/limits';
 
+import { generateUuid } from '../crypto/randomUuid';
 import { throwIfAborted } from './fileStreams';
-import { generateFileId, getAttachmentPaths, getStagingDirectory, removeAttachmentFiles } from './paths';
+import { getAttachmentPaths, getStagingDirectory, removeAttachmentFiles } from './paths';
 import { removeLibraryCopies } from './temporaryFiles';
 
 /**
@@ -81,7 +82,7 @@ export function createAttachmentImporter({ adapters }) {
     }
 
     function addEntry(target, content, errorCode) {
-        const fileId = generateFileId(crypto);
+        const fileId = generateUuid(crypto);
         entries.set(fileId, { fileId, messageKey: null, ...target, content, progress: 0, result: null, errorCode });
         events.emit('changed');
         return entries.get(fileId);

@@ -1,10 +1,4 @@
-import { v4 as createUuid } from 'uuid';
-
 /** Every file is stored under a generated ID. Only `cacheDirectory` ever holds plaintext. */
-
-export function generateFileId(crypto) {
-    return createUuid({ random: crypto.generateRandomBytes(16) });
-}
 
 export function getAccountDirectory(files, databaseName) {
     return `${files.documentDirectory}/attachments/${databaseName}`;

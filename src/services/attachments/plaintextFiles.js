@@ -1,8 +1,9 @@
 import { AppError } from '~/global/errors';
 
+import { generateUuid } from '../crypto/randomUuid';
 import { appendChunks, decryptFromFile, runWithStorageCheck, throwIfAborted } from './fileStreams';
 import { getExportFileName, getViewingExtension } from './fileTypes';
-import { generateFileId, getAttachmentPaths, getExportDirectory, getViewingDirectory } from './paths';
+import { getAttachmentPaths, getExportDirectory, getViewingDirectory } from './paths';
 
 // On Android the share sheet can return before the chosen app has opened the file.
 const EXPORT_GRACE_PERIOD_MS = 60_000;
@@ -48,7 +49,7 @@ export function createPlaintextFiles({ adapters, accountDirectory, runSystemDial
 
     function acquireBlob(blobPath, descriptor, extension) {
         if (!viewedFiles.has(blobPath)) {
-            const path = `${viewingDirectory}/${generateFileId(crypto)}.${extension}`;
+            const path = `${viewingDirectory}/${generateUuid(crypto)}.${extension}`;
             const decryption = startDecryption({ blobPath, descriptor, directory: viewingDirectory, path });
             viewedFiles.set(blobPath, { ...decryption, path, referenceCount: 0 });
         }
@@ -71,7 +72,7 @@ export function createPlaintextFiles({ adapters, accountDirectory, runSystemDial
 
     async function exportFile({ content, local }, openDialog) {
         await files.remove(exportDirectory);
-        const directory = `${exportDirectory}/${generateFileId(crypto)}`;
+        const directory = `${exportDirectory}/${generateUuid(crypto)}`;
         const fileName = getExportFileName(content.file_name);
         const path = `${directory}/${fileName}`;
         const blobPath = getAttachmentPaths(accountDirectory, local.fileId).blob;

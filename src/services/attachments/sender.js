@@ -11,9 +11,9 @@ import { createForwardSource } from './sources';
  * can be sent before it has finished: its message then shows the encryption progress and is completed by `storeEntry`.
  */
 export function createSender(dependencies) {
-    const { adapters, identity, records, history, conversations, composer, outbox, accountDirectory } = dependencies;
+    const { adapters, identity, records, history, conversations, composer, accountDirectory } = dependencies;
     const { importer, uploads, fileDeletions } = dependencies;
-    const { files, crypto } = adapters;
+    const { files } = adapters;
     const runSerially = pLimit(1);
 
     const listEntries = () => importer.listEntries(identity.databaseName);
@@ -77,35 +77,18 @@ export function createSender(dependencies) {
         });
     }
 
-    async function readOpenConversation(transaction, conversationId) {
-        const conversation = await conversations.get(conversationId, transaction);
-        if (conversation.closedReason) {
-            throw new AppError('conversation_closed');
-        }
-        return conversation;
-    }
-
     async function addMessage(transaction, conversation, payload, local) {
         const { content: _content, ...payloadHeader } = payload;
-        const { message } = await history.applyPayload(transaction, {
-            payload,
-            senderUsername: identity.username,
-            isSenderAdmin: conversation.room?.role === 'admin',
-            status: 'sending',
-            local: { ...local, payloadHeader },
-        });
+        const message = await composer.storePayload(transaction, conversation, payload, { ...local, payloadHeader });
         await uploads.enqueue(transaction, message);
         return message;
     }
 
     /** Sends the draft items and unfinished imports among `fileIds`, in order. The first carries caption and reply. */
     async function sendDraft(conversationId, { fileIds, caption = '' }) {
-        const text = caption.trim();
-        if (crypto.encodeUtf8(text).length > (await outbox.getMaxTextBytes(conversationId))) {
-            throw new AppError('message_too_long');
-        }
+        const text = await composer.validateCaption(conversationId, caption);
         await records.transact(async transaction => {
-            const conversation = await readOpenConversation(transaction, conversationId);
+            const conversation = await composer.readOpenConversation(transaction, conversationId);
             const { attachments: storedItems = [], replyTo } = conversation.draft ?? {};
             const importingItems = listEntries()
                 .filter(entry => !entry.messageKey && !entry.errorCode)
@@ -140,7 +123,7 @@ export function createSender(dependencies) {
             if (!original.local.isStored) {
                 throw new AppError('attachment_not_downloaded');
             }
-            const conversation = await readOpenConversation(transaction, conversationId);
+            const conversation = await composer.readOpenConversation(transaction, conversationId);
             const storedPaths = getAttachmentPaths(accountDirectory, original.local.fileId);
             const source = createForwardSource(adapters, { ...original, storedPaths });
             const payload = composer.createPayload(conversation, 'attachment', source.content);

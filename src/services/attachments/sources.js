@@ -40,7 +40,7 @@ async function encryptFile(adapters, path, { paths, signal, onProgress }, edits 
 }
 
 /** The original name is dropped: cameras put the date and time in it. */
-export function createPhotoSource(adapters, { getPath, mimeType, sizeBytes }) {
+function createPhotoSource(adapters, { getPath, mimeType, sizeBytes }) {
     const [format, extension] = mimeType === 'image/png' ? ['png', 'png'] : ['jpeg', 'jpg'];
     return {
         content: {
@@ -58,7 +58,7 @@ export function createPhotoSource(adapters, { getPath, mimeType, sizeBytes }) {
     };
 }
 
-export function createVideoSource(adapters, { getPath, mimeType, sizeBytes, durationMs }) {
+function createVideoSource(adapters, { getPath, mimeType, sizeBytes, durationMs }) {
     const [videoMimeType, extension] = mimeType === 'video/quicktime' ? [mimeType, 'mov'] : ['video/mp4', 'mp4'];
     return {
         content: {

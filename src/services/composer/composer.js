@@ -1,7 +1,7 @@
-import { v4 as createUuid } from 'uuid';
-
 import { AppError } from '~/global/errors';
+import { normalizeMessageText } from '~/global/validation';
 
+import { generateUuid } from '../crypto/randomUuid';
 import { PAYLOAD_VERSION } from '../payloads';
 import { isWithinModificationWindow } from '../payloads/modificationWindow';
 
@@ -16,7 +16,7 @@ export function createComposer({ records, conversations, history, outbox, identi
         return {
             payload_version: PAYLOAD_VERSION,
             payload_type: payloadType,
-            message_id: createUuid({ random: crypto.generateRandomBytes(16) }),
+            message_id: generateUuid(crypto),
             conversation_id: conversation.id,
             sender_account_id: identity.accountId,
             sender_key_id: identity.deviceKeyId,
@@ -35,27 +35,40 @@ export function createComposer({ records, conversations, history, outbox, identi
         return conversation;
     }
 
-    async function submit(transaction, conversation, payloadType, content) {
-        const payload = createPayload(conversation, payloadType, content);
+    /** Stores the user's own payload without queueing it. Resolves to its message, or to null for a silent one. */
+    async function storePayload(transaction, conversation, payload, local) {
         const { message } = await history.applyPayload(transaction, {
             payload,
             senderUsername: identity.username,
             isSenderAdmin: isRoomAdmin(conversation),
             status: 'sending',
+            local,
         });
+        return message;
+    }
+
+    async function submit(transaction, conversation, payloadType, content) {
+        const payload = createPayload(conversation, payloadType, content);
+        const message = await storePayload(transaction, conversation, payload);
         await outbox.enqueue(transaction, payload);
         return message;
     }
 
-    async function validateText(conversationId, text) {
-        const trimmedText = text.trim();
-        if (trimmedText === '') {
-            throw new AppError('message_empty');
-        }
-        if (crypto.encodeUtf8(trimmedText).length > (await outbox.getMaxTextBytes(conversationId))) {
+    /** Resolves to the normalised `text`, which may be empty. */
+    async function validateCaption(conversationId, text) {
+        const normalizedText = normalizeMessageText(text);
+        if (crypto.encodeUtf8(normalizedText).length > (await outbox.getMaxTextBytes(conversationId))) {
             throw new AppError('message_too_long');
         }
-        return trimmedText;
+        return normalizedText;
+    }
+
+    async function validateText(conversationId, text) {
+        const normalizedText = await validateCaption(conversationId, text);
+        if (normalizedText === '') {
+            throw new AppError('message_empty');
+        }
+        return normalizedText;
     }
 
     /** Returns the stored message. A forwarded text leaves the conversation's draft alone; any other replaces it. */
@@ -136,5 +149,16 @@ export function createComposer({ records, conversations, history, outbox, identi
         });
     }
 
-    return { createPayload, sendText, react, edit, deleteForEveryone, setTimer, canModify };
+    return {
+        createPayload,
+        readOpenConversation,
+        storePayload,
+        validateCaption,
+        sendText,
+        react,
+        edit,
+        deleteForEveryone,
+        setTimer,
+        canModify,
+    };
 }

@@ -1,4 +1,5 @@
-const DATABASE_NAME = 'settings';
+import { SETTINGS_DATABASE_NAME } from '../settings/createSettings';
+
 const RECORD_NAME = 'pushRegistration';
 const RANDOM_VALUE_BYTES = 32;
 
@@ -7,7 +8,7 @@ const RANDOM_VALUE_BYTES = 32;
  * settings because it must be readable while the phone is locked, so it names no account or conversation.
  */
 export function createPushRegistrationStore({ keyValueStorage, crypto }) {
-    const database = keyValueStorage.open(DATABASE_NAME);
+    const database = keyValueStorage.open(SETTINGS_DATABASE_NAME);
     const generateRandomValue = () => crypto.encodeBase64(crypto.generateRandomBytes(RANDOM_VALUE_BYTES));
 
     function hashConversationId({ salt }, conversationId) {

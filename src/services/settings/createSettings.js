@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-const DATABASE_NAME = 'settings';
+export const SETTINGS_DATABASE_NAME = 'settings';
 const RECORD_NAME = 'settings';
 
 export const DEFAULT_SETTINGS = {
@@ -17,7 +17,7 @@ export const DEFAULT_SETTINGS = {
 
 /** The non-secret settings, stored as plain JSON. They never hold a username, an ID or a key. */
 export function createSettings({ keyValueStorage, events }) {
-    const database = keyValueStorage.open(DATABASE_NAME);
+    const database = keyValueStorage.open(SETTINGS_DATABASE_NAME);
     const runSerially = pLimit(1);
     let settings = DEFAULT_SETTINGS;
 
