@@ -23,6 +23,13 @@ const ATTACHMENT_KINDS = {
     file: { label: 'File', icon: 'file-outline' },
 };
 
+const UNSENT_CHANGE_SENTENCES = {
+    deletion: 'Your deletion couldn’t be sent, so others may still see that message',
+    edit: 'Your edit couldn’t be sent, so others still see the earlier text',
+    reaction: 'Your reaction couldn’t be sent',
+    timer: 'Your change to disappearing messages couldn’t be sent',
+};
+
 export function formatTime(timestamp) {
     return TIME_FORMAT.format(new Date(timestamp));
 }
@@ -101,7 +108,7 @@ export function getConversationName({ nickname, title }) {
 }
 
 /** Returns the sentence for the `content` of a notice message. */
-export function describeNotice({ kind, username, isOwn, expiresInSeconds }) {
+export function describeNotice({ kind, username, isOwn, expiresInSeconds, payloadType }) {
     const subject = isOwn ? 'You' : (username ?? 'Someone');
     switch (kind) {
         case 'key_changed':
@@ -114,6 +121,8 @@ export function describeNotice({ kind, username, isOwn, expiresInSeconds }) {
             return expiresInSeconds
                 ? `${subject} set messages to disappear after ${formatTimer(expiresInSeconds)}`
                 : `${subject} turned off disappearing messages`;
+        case 'change_not_sent':
+            return UNSENT_CHANGE_SENTENCES[payloadType];
         case 'room_created':
             return 'You created this room';
         case 'room_joined':

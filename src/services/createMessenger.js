@@ -93,17 +93,17 @@ export async function createMessenger({
         connection.start();
     }
 
-    /** Ends the heartbeat and the acks, finishes sending for a few seconds at most, and then drops the keys. */
+    /**
+     * Ends the heartbeat and the acks, finishes sending for a few seconds at most, and then drops the keys. It never
+     * rejects, so that a lock or an erase always completes.
+     */
     async function stop() {
         connection.stopHeartbeat();
         inbox.stop();
-        try {
-            await Promise.all([attachments.stop(), outbox.flush()]);
-        } finally {
-            [outbox, accountSync, roomSync, connection].forEach(part => part.stop());
-            sharedKeys.close();
-            await localStore.close();
-        }
+        await Promise.all([attachments.stop().catch(onError), outbox.flush().catch(onError)]);
+        [outbox, accountSync, roomSync, connection].forEach(part => part.stop());
+        sharedKeys.close();
+        await localStore.close();
     }
 
     return {

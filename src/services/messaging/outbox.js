@@ -1,4 +1,4 @@
-import { getEnvelopeFields, getMessageKey } from '../payloads';
+import { getMessageKey, getPayloadType } from '../payloads';
 import { createBackgroundTask, RUN_AGAIN } from '../scheduling/backgroundTask';
 import { createOutboxQueue } from './outboxQueue';
 
@@ -7,7 +7,8 @@ const FLUSH_TIMEOUT_MS = 5000;
 
 /**
  * Stores outgoing payloads and sends them, in order and one at a time within each conversation. A payload stays
- * queued across restarts until the server answers `sent`, refuses it for good, or 24 hours pass.
+ * queued across restarts until the server answers `sent`, refuses it for good, or 24 hours pass. A silent payload
+ * has no bubble with Retry, so it has no time limit, and its refusal becomes a notice.
  */
 export function createOutbox({ adapters: { clock }, events, localStore, connection, payloadSender, onError }) {
     const { conversations, history, records } = localStore;
@@ -36,16 +37,16 @@ export function createOutbox({ adapters: { clock }, events, localStore, connecti
         if (entry === null) {
             return undefined;
         }
-        if (entry.payload === null) {
-            // The message was deleted or delivered while it waited, so nothing remains to be sent.
+        if (!(await needsSending(entry))) {
             await completeEntry(conversationId, entry, { status: 'sent' });
             return RUN_AGAIN;
         }
         const remainingMs = Math.min(RETRY_PERIOD_MS, entry.enqueuedAt + RETRY_PERIOD_MS - clock.now());
-        const outcome =
-            remainingMs > 0
-                ? await payloadSender.sendPayload(entry.payload)
-                : { status: 'failed', failureCode: 'send_expired' };
+        if (remainingMs <= 0) {
+            await expireEntry(conversationId, entry);
+            return RUN_AGAIN;
+        }
+        const outcome = await payloadSender.sendPayload(entry.payload);
         if (outcome.status === 'waiting') {
             return remainingMs;
         }
@@ -53,15 +54,44 @@ export function createOutbox({ adapters: { clock }, events, localStore, connecti
         return RUN_AGAIN;
     }
 
+    /** False for a message that was deleted or delivered while it waited, and for an edit of a deleted message. */
+    async function needsSending({ payload }) {
+        if (payload?.payload_type !== 'edit') {
+            return payload !== null;
+        }
+        const target = await history.getMessage(getPayloadType(payload).getTargetKey(payload));
+        return target?.type !== 'deleted';
+    }
+
+    function expireEntry(conversationId, entry) {
+        if (!getPayloadType(entry.payload).isSilent) {
+            return completeEntry(conversationId, entry, { status: 'failed', failureCode: 'send_expired' });
+        }
+        // At the back of the queue, it does not keep the messages behind it from failing on time.
+        return records.transact(async transaction => {
+            await queue.shift(transaction, conversationId);
+            await pushEntry(transaction, conversationId, entry.messageKey);
+        });
+    }
+
     function completeEntry(conversationId, { messageKey, payload }, { status, failureCode }) {
         return records.transact(async transaction => {
             await queue.shift(transaction, conversationId);
-            // A silent payload has no bubble, so nothing could retry it.
-            if (status === 'sent' || getEnvelopeFields(payload).is_silent) {
-                queue.removePayload(transaction, messageKey);
-            }
             await history.setStatus(transaction, messageKey, status, failureCode);
+            if (status === 'sent') {
+                queue.removePayload(transaction, messageKey);
+            } else if (getPayloadType(payload).isSilent) {
+                queue.removePayload(transaction, messageKey);
+                await addRefusalNotice(transaction, payload);
+            }
         });
+    }
+
+    async function addRefusalNotice(transaction, { conversation_id: conversationId, payload_type: payloadType }) {
+        // The user did not ask for a room key to be sent, and the next payload repeats it.
+        if (payloadType !== 'room_key') {
+            await history.addNotice(transaction, conversationId, { kind: 'change_not_sent', payloadType });
+        }
     }
 
     async function pushEntry(transaction, conversationId, messageKey) {
@@ -88,7 +118,7 @@ export function createOutbox({ adapters: { clock }, events, localStore, connecti
         }
     }
 
-    // Deleting an unsent message, or its expiry, cancels it and leaves no plaintext behind.
+    // Deleting an unsent message cancels it and leaves no plaintext behind.
     history.addRemovalHook(removeUnsentPayload);
     events.on('connectionChanged', state => state === 'online' && triggerAllConversations());
     // The change may be the approval of a key for which a conversation waits.

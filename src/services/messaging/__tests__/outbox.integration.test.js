@@ -167,6 +167,60 @@ test('deleting a queued message cancels it', async () => {
     expect(await bob.listTexts(chatId)).toEqual(['kept']);
 });
 
+test('a deletion for everyone is still sent after 24 hours offline', async () => {
+    const clock = createFakeClock();
+    const { alice, bob, chatId } = await fixture.createChat({ aliceClock: clock });
+    const { key } = await alice.sendText(chatId, 'regretted');
+    await alice.waitForStatus(key, 'delivered');
+    alice.messenger.connection.stop();
+    await alice.messenger.composer.deleteForEveryone(key);
+
+    clock.setWallTime(clock.now() + DAY_MS);
+    await alice.restart();
+    await alice.sendText(chatId, 'later');
+    await waitUntil(() => alice.messenger.outbox.isEmpty());
+    await fixture.waitUntilDrained(bob);
+
+    expect(await bob.listTexts(chatId)).toEqual(['later']);
+});
+
+test('a refused deletion for everyone becomes a notice', async () => {
+    const { alice, chatId } = await fixture.createChat();
+    const { key } = await alice.sendText(chatId, 'regretted');
+    await waitUntil(() => alice.messenger.outbox.isEmpty());
+    alice.socket.filterOutgoing = dropFrames('send');
+    await alice.messenger.composer.deleteForEveryone(key);
+    const frame = await waitUntil(() => alice.socket.listOutgoing('send').find(({ is_silent: isSilent }) => isSilent));
+
+    alice.socket.injectFrame({ type: 'send_refused', message_id: frame.message_id, error_code: 'queue_full' });
+    await waitUntil(() => alice.messenger.outbox.isEmpty());
+
+    expect(await alice.listNotices(chatId)).toEqual([{ kind: 'change_not_sent', payloadType: 'deletion' }]);
+});
+
+test('a queued edit of a message that is then deleted for everyone is not sent', async () => {
+    const { alice, chatId } = await fixture.createChat();
+    alice.adapters.network.setOnline(false);
+    const { key } = await alice.sendText(chatId, 'regretted');
+    await alice.messenger.composer.edit(key, 'regretted twice');
+    await alice.messenger.composer.deleteForEveryone(key);
+
+    alice.adapters.network.setOnline(true);
+    await waitUntil(() => alice.messenger.outbox.isEmpty());
+
+    expect(new Set(alice.socket.listOutgoing('send').map(frame => frame.message_id)).size).toBe(1);
+});
+
+test('stopping finishes the sends also when a temporary file cannot be removed', async () => {
+    const { alice, bob, chatId } = await fixture.createChat();
+    jest.spyOn(alice.adapters.files, 'remove').mockRejectedValue(new Error('I/O error'));
+    const texts = await sendNumberedTexts(alice, chatId, 3);
+
+    await alice.stop();
+
+    expect(await bob.waitForText(chatId, texts.at(-1))).toBeTruthy();
+});
+
 test('queueing writes no more for a long queue than for a short one', async () => {
     const { alice, chatId } = await fixture.createChat();
     const { composer, conversations, outbox, records } = alice.messenger;
