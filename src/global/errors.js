@@ -45,6 +45,18 @@ export function hasErrorCode(error, ...codes) {
     return error instanceof AppError && codes.includes(error.code);
 }
 
+/** Resolves like `promise`, but to null where it rejects with `code`. */
+export async function ignoreErrorCode(promise, code) {
+    try {
+        return await promise;
+    } catch (error) {
+        if (hasErrorCode(error, code)) {
+            return null;
+        }
+        throw error;
+    }
+}
+
 /** True when the same request can succeed later with no change. */
 export function isTransientError(error) {
     return hasErrorCode(error, ...TRANSIENT_ERROR_CODES);

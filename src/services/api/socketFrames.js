@@ -1,15 +1,20 @@
 import * as v from 'valibot';
 
-const Id = v.pipe(v.string(), v.length(36));
+import { base64Of32BytesSchema } from '../payloads/schemas';
 
-const ProfileSchema = v.object({
-    account_id: Id,
+const idSchema = v.pipe(v.string(), v.length(36));
+
+const profileSchema = v.object({
+    account_id: idSchema,
     username: v.pipe(v.string(), v.regex(/^[a-z0-9_]{3,20}$/)),
     device_keys: v.array(
         v.object({
             id: v.pipe(v.string(), v.uuid()),
-            public_key: v.string(),
-            created_at: v.string(),
+            public_key: base64Of32BytesSchema,
+            created_at: v.pipe(
+                v.string(),
+                v.check(text => Number.isFinite(Date.parse(text))),
+            ),
             revoked: v.boolean(),
         }),
     ),
@@ -18,30 +23,30 @@ const ProfileSchema = v.object({
 const FRAME_FIELDS = {
     authenticated: {},
     presence_ack: {},
-    sent: { message_id: Id },
+    sent: { message_id: idSchema },
     send_refused: {
-        message_id: Id,
+        message_id: idSchema,
         error_code: v.string(),
         retry_after_seconds: v.nullish(v.number()),
-        members: v.nullish(v.array(ProfileSchema)),
+        members: v.nullish(v.array(profileSchema)),
     },
     envelope: {
-        id: Id,
-        message_id: Id,
-        conversation_id: Id,
-        sender_id: Id,
-        sender_key_id: Id,
-        recipient_key_id: Id,
+        id: idSchema,
+        message_id: idSchema,
+        conversation_id: idSchema,
+        sender_id: idSchema,
+        sender_key_id: idSchema,
+        recipient_key_id: idSchema,
         ciphertext: v.string(),
         nonce: v.string(),
         kind: v.string(),
         is_silent: v.boolean(),
-        attachment_id: v.nullish(Id, null),
+        attachment_id: v.nullish(idSchema, null),
     },
-    receipt: { message_id: Id },
-    join_request: { room_id: Id },
-    join_decision: { room_id: Id, request_id: Id, status: v.string() },
-    room_changed: { room_id: Id },
+    receipt: { message_id: idSchema },
+    join_request: { room_id: idSchema },
+    join_decision: { room_id: idSchema, request_id: idSchema, status: v.string() },
+    room_changed: { room_id: idSchema },
     account_changed: {},
 };
 
@@ -62,5 +67,5 @@ export function parseServerFrame(text) {
 
 /** Returns the fields of a profile that the app uses. Throws when `json` is not a profile. */
 export function parseProfile(json) {
-    return v.parse(ProfileSchema, json);
+    return v.parse(profileSchema, json);
 }

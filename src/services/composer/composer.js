@@ -4,6 +4,7 @@ import { normalizeMessageText } from '~/global/validation';
 import { generateUuid } from '../crypto/randomUuid';
 import { PAYLOAD_VERSION } from '../payloads';
 import { isWithinModificationWindow } from '../payloads/modificationWindow';
+import { createEditDrafts } from './editDrafts';
 
 const isRoomAdmin = conversation => conversation.room?.role === 'admin';
 
@@ -160,5 +161,6 @@ export function createComposer({ records, conversations, history, outbox, identi
         deleteForEveryone,
         setTimer,
         canModify,
+        editDrafts: createEditDrafts({ records, conversations, history }),
     };
 }

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-const RECORD_NAME = 'blockedAccounts';
+const RECORD_NAME = 'blocked-accounts';
 
 /** The device's copy of the server's block list. Emits 'blockChanged' (accountId) for each difference. */
 export function createBlockList({ api, events, records }) {

@@ -2,7 +2,7 @@ import { splitIntoChunks } from '../scheduling/timeSlicer';
 
 const RECORDS_PER_READ = 100;
 
-const getRecordName = accountId => `contact:${accountId}`;
+const getRecordName = accountId => `contact/${accountId}`;
 
 /**
  * Stores one `ContactRecord` per account, the user's own included. Records stay in memory once read, because a send

@@ -1,4 +1,4 @@
-import { AppError, hasErrorCode } from '~/global/errors';
+import { AppError, ignoreErrorCode } from '~/global/errors';
 import { formatUserInvite, parseInviteCode } from '~/global/inviteCodes';
 import { normalizeServerUrl, normalizeUsername, validateUsername } from '~/global/validation';
 
@@ -50,21 +50,13 @@ export function createContacts(dependencies) {
         }
     }
 
-    async function fetchUser(username) {
-        try {
-            return await api.findUser(username);
-        } catch (error) {
-            if (hasErrorCode(error, 'user_not_found')) {
-                return null;
-            }
-            throw error;
-        }
-    }
-
     /** Resolves to the contact with exactly this username, or to null. */
     async function findByUsername(text) {
+        if (validateUsername(text) !== undefined) {
+            return null;
+        }
         const username = normalizeUsername(text);
-        const profile = validateUsername(text) === undefined ? await fetchUser(username) : null;
+        const profile = await ignoreErrorCode(api.findUser(username), 'user_not_found');
         if (profile === null) {
             return null;
         }
@@ -125,9 +117,13 @@ export function createContacts(dependencies) {
                 throw new AppError('own_account');
             }
             return records.transact(async transaction => {
-                const { id } = await directChats.ensureConversation(transaction, accountId, { isAccepted: true });
-                await history.applyDefaultTimer(transaction, id);
-                await conversations.patch(transaction, id, { isHidden: false });
+                const { id, isHidden } = await directChats.ensureConversation(transaction, accountId, {
+                    isAccepted: true,
+                });
+                if (isHidden) {
+                    await history.applyDefaultTimer(transaction, id);
+                    await conversations.patch(transaction, id, { isHidden: false });
+                }
                 return id;
             });
         },

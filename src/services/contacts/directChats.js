@@ -2,7 +2,7 @@ import { getDirectConversationId } from '../messaging/conversationIds';
 
 const INITIAL_STATE = { isAccepted: false, deferredNotices: [] };
 
-const getStateName = accountId => `directChat:${accountId}`;
+const getStateName = accountId => `direct-chat/${accountId}`;
 
 /**
  * Creates and updates the direct conversation with a contact. Its own record outlives a deleted chat: an accepted

@@ -1,4 +1,4 @@
-import { AppError, hasErrorCode } from '~/global/errors';
+import { AppError, ignoreErrorCode } from '~/global/errors';
 
 import { parseProfile } from '../api/socketFrames';
 import { computeFingerprint } from '../crypto/fingerprint';
@@ -105,17 +105,6 @@ export function createKeyDirectory(dependencies) {
         });
     }
 
-    async function fetchProfile(accountId) {
-        try {
-            return await api.getProfile(accountId);
-        } catch (error) {
-            if (hasErrorCode(error, 'account_not_found')) {
-                return null;
-            }
-            throw error;
-        }
-    }
-
     return {
         get: contactStore.get,
         getMany: contactStore.getMany,
@@ -125,7 +114,7 @@ export function createKeyDirectory(dependencies) {
 
         /** Pins the account's current keys. Resolves to its record, or to null when it is unknown and deleted. */
         async refresh(accountId, options) {
-            const profile = await fetchProfile(accountId);
+            const profile = await ignoreErrorCode(api.getProfile(accountId), 'account_not_found');
             if (profile === null) {
                 await markDeleted(accountId);
             } else if (profile.account_id === accountId) {

@@ -15,7 +15,7 @@ export function createSharedKeyCache({ adapters: { clock, crypto }, identity, re
     let privateKey = identity.privateKey;
 
     // The records outlive a revoked device key, and what was computed from it is useless to its successor.
-    const getRecordName = publicKey => `sharedKey:${identity.deviceKeyId}:${publicKey}`;
+    const getRecordName = publicKey => `shared-key/${identity.deviceKeyId}/${publicKey}`;
 
     function computeMissingKey(publicKey) {
         if (privateKey === null) {

@@ -22,7 +22,7 @@ const INITIAL_FIELDS = {
     pageRanges: [],
 };
 
-const getConversationName = id => `conversation/${id}`;
+const getRecordName = id => `conversation/${id}`;
 
 function isDraftEmpty(draft) {
     return !draft.text && !draft.replyTo && !draft.attachments?.length;
@@ -32,11 +32,11 @@ function isDraftEmpty(draft) {
 export function createConversations({ records, events, clock }) {
     /** Pass a transaction as `reader` to see its staged writes. */
     function get(id, reader = records) {
-        return reader.get(getConversationName(id));
+        return reader.get(getRecordName(id));
     }
 
     async function write(transaction, previous, conversation) {
-        const name = getConversationName(conversation.id);
+        const name = getRecordName(conversation.id);
         transaction.set(name, conversation);
         await updateConversationIndex(transaction, previous, conversation);
         transaction.afterCommit(() => events.emit('conversationChanged', conversation), name);
@@ -72,7 +72,7 @@ export function createConversations({ records, events, clock }) {
     }
 
     async function loadListed(ids) {
-        const conversations = await records.getMany(ids.map(getConversationName));
+        const conversations = await records.getMany(ids.map(getRecordName));
         return conversations.filter(conversation => !conversation.isHidden);
     }
 

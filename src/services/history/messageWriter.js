@@ -1,5 +1,4 @@
-import { v4 as createUuid } from 'uuid';
-
+import { generateUuid } from '../crypto/randomUuid';
 import { getExpiryTime, scheduleExpiry } from './expiryIndex';
 import { findMessage, writeMarker } from './markers';
 import { addPageIndex, findPageIndexAtOrBefore, removePageIndex } from './pageRanges';
@@ -35,12 +34,17 @@ export function createMessageWriter({ conversations, events, clock, crypto }) {
         }
     }
 
+    /** Makes the sweep read the expiry index again once `transaction` has committed. */
+    function announceExpiry(transaction) {
+        transaction.afterCommit(() => events.emit('expiryScheduled'), 'expiryScheduled');
+    }
+
     async function schedulePageExpiry(transaction, message) {
         const expiresAt = getExpiryTime(message);
         if (expiresAt !== null) {
             const entryName = `page/${getPageIndex(message.sequence)}`;
             await scheduleExpiry(transaction, { conversationId: message.conversationId, entryName, expiresAt });
-            transaction.afterCommit(() => events.emit('expiryScheduled'), 'expiryScheduled');
+            announceExpiry(transaction);
         }
     }
 
@@ -70,7 +74,7 @@ export function createMessageWriter({ conversations, events, clock, crypto }) {
     }
 
     function addNotice(transaction, conversationId, content) {
-        const messageId = createUuid({ random: crypto.generateRandomBytes(16) });
+        const messageId = generateUuid(crypto);
         return appendMessage(transaction, {
             ...INITIAL_MESSAGE_FIELDS,
             key: `notice:${messageId}`,
@@ -151,6 +155,7 @@ export function createMessageWriter({ conversations, events, clock, crypto }) {
         setStatus,
         removeMessage,
         runRemovalHooks,
+        announceExpiry,
         /** `hook(transaction, message)` runs whenever a message's content is deleted, for whatever reason. */
         addRemovalHook: hook => void removalHooks.push(hook),
     };

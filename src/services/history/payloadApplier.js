@@ -34,11 +34,11 @@ export function createPayloadApplier({ conversations, writer, identity, clock })
         }
     }
 
-    /** Gives a conversation that the user starts on this device their default timer. */
+    /** Gives a conversation that the user starts on this device their default timer, unless it has had one. */
     async function applyDefaultTimer(transaction, conversationId) {
         const { defaultExpiresInSeconds } = await readPreferences(transaction);
         const conversation = await conversations.get(conversationId, transaction);
-        if (defaultExpiresInSeconds !== null && conversation.timerRevision === 0 && conversation.nextSequence === 0) {
+        if (defaultExpiresInSeconds !== null && conversation.timerRevision === 0) {
             await setTimer(transaction, conversationId, {
                 expiresInSeconds: defaultExpiresInSeconds,
                 timerRevision: DEFAULT_TIMER_REVISION,
@@ -80,6 +80,7 @@ export function createPayloadApplier({ conversations, writer, identity, clock })
     async function applyAmendment(transaction, targetKey, amendment) {
         if (!(await readMarker(transaction, targetKey))) {
             await addPendingAmendment(transaction, { targetKey, amendment, now: clock.now() });
+            writer.announceExpiry(transaction);
             return;
         }
         const target = await findMessage(transaction, targetKey);
@@ -117,10 +118,5 @@ export function createPayloadApplier({ conversations, writer, identity, clock })
         return (await readMarkers(reader, messageKeys)).map(marker => marker !== null);
     }
 
-    return {
-        applyPayload,
-        applyDefaultTimer,
-        hasPayloads,
-        hasPayload: async (reader, messageKey) => (await readMarker(reader, messageKey)) !== null,
-    };
+    return { applyPayload, applyDefaultTimer, hasPayloads };
 }

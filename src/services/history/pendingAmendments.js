@@ -6,9 +6,22 @@ import { readEntryTimes, rescheduleExpiry, scheduleExpiry } from './expiryIndex'
 
 const MAX_WAIT_SECONDS = 30 * 24 * 60 * 60;
 
-const getEntryName = targetKey => `amendments/${targetKey}`;
+// Every waiting target has an entry in one expiry record, which a peer could otherwise grow past the row limit.
+export const MAX_PENDING_TARGET_COUNT = 500;
+const ENTRY_PREFIX = 'amendments/';
+
+const getEntryName = targetKey => ENTRY_PREFIX + targetKey;
 const getRecordName = (conversationId, targetKey) => `amendments/${conversationId}/${targetKey}`;
 const getVersion = ({ payload }) => ({ revision: payload.content.revision, senderKeyId: payload.sender_key_id });
+
+async function evictOldestTarget(transaction, conversationId) {
+    const entryNames = Object.keys(await readEntryTimes(transaction, conversationId)).filter(name =>
+        name.startsWith(ENTRY_PREFIX),
+    );
+    if (entryNames.length > MAX_PENDING_TARGET_COUNT) {
+        await takePendingAmendments(transaction, conversationId, entryNames[0].slice(ENTRY_PREFIX.length));
+    }
+}
 
 /** Keeps only the newest amendment of each type from each sender. `amendment` is `{ payload, senderUsername }`. */
 export async function addPendingAmendment(transaction, { targetKey, amendment, now }) {
@@ -23,6 +36,7 @@ export async function addPendingAmendment(transaction, { targetKey, amendment, n
     }
     const expiresAt = now + 1000 * (payload.expires_in_seconds ?? MAX_WAIT_SECONDS);
     await scheduleExpiry(transaction, { conversationId, entryName: getEntryName(targetKey), expiresAt });
+    await evictOldestTarget(transaction, conversationId);
 }
 
 /** Removes and returns the amendments that wait for `targetKey`. */

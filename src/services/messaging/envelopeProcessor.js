@@ -99,6 +99,10 @@ export function createEnvelopeProcessor(dependencies) {
         async processEnvelopes(envelopes) {
             const blockedAccountIds = await getBlockedAccountIds(envelopes);
             const allowedEnvelopes = envelopes.filter(envelope => !blockedAccountIds.has(envelope.sender_id));
+            if (allowedEnvelopes.some(envelope => isRoomId(envelope.conversation_id))) {
+                // A hint that preceded these envelopes may be a join, whose notice belongs before what the newcomer reads.
+                await roomSync.waitForPendingFetches();
+            }
             await refreshRoomsWithUnknownSenders(allowedEnvelopes);
             const openedEnvelopes = await openEnvelopes(allowedEnvelopes, await resolveSenders(allowedEnvelopes));
             const payloads = openedEnvelopes.map(({ payload }) => payload).filter(Boolean);

@@ -39,7 +39,7 @@ export function createEnvelopeWriter({ identity, localStore, directChats, roomSt
 
     async function addUndecryptableNotice(transaction, { envelope, sender }) {
         // The marker keeps a redelivery from adding a second notice.
-        const markerName = `rejectedEnvelope:${envelope.id}`;
+        const markerName = `rejected-envelope/${envelope.id}`;
         if ((await transaction.get(markerName)) === null) {
             transaction.set(markerName, true);
             const notice = { kind: 'undecryptable', username: sender.username };

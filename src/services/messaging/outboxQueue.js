@@ -1,9 +1,9 @@
-const CONVERSATION_INDEX_NAME = 'outboxConversationIds';
+const CONVERSATION_INDEX_NAME = 'outbox/conversations';
 const EMPTY_RANGE = { headIndex: 0, tailIndex: 0 };
 
-const getRangeName = conversationId => `outboxRange:${conversationId}`;
-const getEntryName = (conversationId, index) => `outboxEntry:${conversationId}:${index}`;
-const getPayloadName = messageKey => `outboxPayload:${messageKey}`;
+const getRangeName = conversationId => `outbox/range/${conversationId}`;
+const getEntryName = (conversationId, index) => `outbox/entry/${conversationId}/${index}`;
+const getPayloadName = messageKey => `outbox/payload/${messageKey}`;
 
 /**
  * The stored form of the outbox: one FIFO of `{messageKey, enqueuedAt}` per conversation, with one record per entry,

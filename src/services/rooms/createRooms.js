@@ -1,12 +1,9 @@
-import { v4 as createUuidV4 } from 'uuid';
-
 import { formatRoomInvite } from '~/global/inviteCodes';
 import { normalizeCodePhrase, normalizeRoomName, parseRoomId } from '~/global/validation';
 
 import { computeFingerprint } from '../crypto/fingerprint';
+import { generateUuid } from '../crypto/randomUuid';
 import { generateRoomKey, sealRoomName } from './roomName';
-
-const UUID_BYTES = 16;
 
 function toOwnRequest({ id, room_id: roomId, status, created_at: createdAt }) {
     return { id, roomId, status, createdAt: Date.parse(createdAt) };
@@ -27,7 +24,7 @@ export function createRooms(dependencies) {
     let unconfirmedCreation = null;
 
     async function prepareCreation(name, codePhrase) {
-        const id = createUuidV4({ random: crypto.generateRandomBytes(UUID_BYTES) });
+        const id = generateUuid(crypto);
         const roomKey = generateRoomKey(crypto);
         await roomStore.storeRoomKey(id, roomKey);
         return { name, body: { id, name_ciphertext: sealRoomName(crypto, roomKey, name), code_phrase: codePhrase } };

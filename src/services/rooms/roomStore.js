@@ -1,10 +1,10 @@
 import { describeMemberChanges, listFormerMembers } from './membership';
 import { openRoomName } from './roomName';
 
-const OPEN_ROOM_IDS_NAME = 'openRoomIds';
+const OPEN_ROOM_IDS_NAME = 'rooms/open';
 
-const getRoomName = roomId => `room:${roomId}`;
-const getRoomKeyName = roomId => `roomKey:${roomId}`;
+const getRoomRecordName = roomId => `room/${roomId}`;
+const getKeyRecordName = roomId => `room-key/${roomId}`;
 
 /**
  * Stores what this device last saw of each room, in one transaction with the notices for what changed and with the
@@ -13,11 +13,11 @@ const getRoomKeyName = roomId => `roomKey:${roomId}`;
 export function createRoomStore({ adapters: { crypto }, identity, events, localStore, timeSlicer }) {
     const { conversations, history, records } = localStore;
 
-    const findRoom = (transaction, roomId) => transaction.get(getRoomName(roomId));
+    const findRoom = (transaction, roomId) => transaction.get(getRoomRecordName(roomId));
     const findOpenRoomIds = async transaction => (await transaction.get(OPEN_ROOM_IDS_NAME)) ?? [];
 
     function setRoom(transaction, room) {
-        transaction.set(getRoomName(room.id), room);
+        transaction.set(getRoomRecordName(room.id), room);
         transaction.afterCommit(() => events.emit('roomChanged', room.id));
     }
 
@@ -32,7 +32,7 @@ export function createRoomStore({ adapters: { crypto }, identity, events, localS
     /** Lists a room that this device has just created, joined or rejoined. */
     async function openRoom(transaction, snapshot) {
         const { id, members, name_ciphertext: nameCiphertext } = snapshot;
-        const roomKey = await transaction.get(getRoomKeyName(id));
+        const roomKey = await transaction.get(getKeyRecordName(id));
         const title = roomKey && openRoomName(crypto, roomKey, nameCiphertext);
         const room = getConversationSummary(snapshot);
         await conversations.ensure(transaction, { id, kind: 'room', title, room });
@@ -106,14 +106,14 @@ export function createRoomStore({ adapters: { crypto }, identity, events, localS
     }
 
     return {
-        get: roomId => records.get(getRoomName(roomId)),
+        get: roomId => records.get(getRoomRecordName(roomId)),
         find: findRoom,
         listOpenRoomIds: async () => (await records.get(OPEN_ROOM_IDS_NAME)) ?? [],
-        getRoomKey: roomId => records.get(getRoomKeyName(roomId)),
+        getRoomKey: roomId => records.get(getKeyRecordName(roomId)),
 
         /** Stores the key of a room that this device is about to create. */
         storeRoomKey: (roomId, roomKey) =>
-            records.transact(async transaction => transaction.set(getRoomKeyName(roomId), roomKey)),
+            records.transact(async transaction => transaction.set(getKeyRecordName(roomId), roomKey)),
 
         /** Stores a `Room` from the server. Its members must already be in the key directory. */
         storeSnapshot: snapshot => records.transact(transaction => applySnapshot(transaction, snapshot)),
@@ -126,12 +126,12 @@ export function createRoomStore({ adapters: { crypto }, identity, events, localS
 
         /** Keeps `roomKey` if this device has none for the room and it opens the room's name. */
         async offerRoomKey(transaction, room, roomKey) {
-            if ((await transaction.get(getRoomKeyName(room.id))) !== null) {
+            if ((await transaction.get(getKeyRecordName(room.id))) !== null) {
                 return;
             }
             const title = openRoomName(crypto, roomKey, room.nameCiphertext);
             if (title !== null) {
-                transaction.set(getRoomKeyName(room.id), roomKey);
+                transaction.set(getKeyRecordName(room.id), roomKey);
                 await conversations.patch(transaction, room.id, { title });
             }
         },

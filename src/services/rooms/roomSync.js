@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import { AppError, hasErrorCode } from '~/global/errors';
+import { AppError, ignoreErrorCode } from '~/global/errors';
 
 import { isRoomId } from '../messaging/conversationIds';
 import { createBackgroundTask } from '../scheduling/backgroundTask';
@@ -9,16 +9,7 @@ import { createBackgroundTask } from '../scheduling/backgroundTask';
 const SYNC_HINT_TYPES = ['room_changed', 'join_request', 'join_decision', 'account_changed'];
 
 /** Resolves to the result of `request`, or to null when the room does not exist for this account. */
-async function ignoreMissingRoom(request) {
-    try {
-        return await request;
-    } catch (error) {
-        if (hasErrorCode(error, 'room_not_found')) {
-            return null;
-        }
-        throw error;
-    }
-}
+const ignoreMissingRoom = request => ignoreErrorCode(request, 'room_not_found');
 
 /**
  * Keeps the stored rooms current. The server does not queue its hints, so a sync also follows every connection.
@@ -28,6 +19,8 @@ export function createRoomSync({ adapters: { clock }, api, events, connection, d
     // Each fetch is stored before the next begins, so an older state never overwrites a newer one.
     const runSerially = pLimit(1);
     const syncTask = createBackgroundTask({ clock, onError, run: () => runSerially(syncRooms) });
+    /** True from a hint until the next sync begins. */
+    let isSyncDue = false;
 
     async function closeRoom(roomId) {
         if ((await roomStore.get(roomId))?.isOpen) {
@@ -60,6 +53,7 @@ export function createRoomSync({ adapters: { clock }, api, events, connection, d
     }
 
     async function syncRooms() {
+        isSyncDue = false;
         const summaries = (await api.listRooms()).filter(summary => isRoomId(summary.id));
         for (const roomId of await roomStore.listOpenRoomIds()) {
             if (!summaries.some(summary => summary.id === roomId)) {
@@ -72,13 +66,18 @@ export function createRoomSync({ adapters: { clock }, api, events, connection, d
         events.emit('joinRequestsChanged');
     }
 
-    SYNC_HINT_TYPES.forEach(type => connection.addFrameListener(type, syncTask.trigger));
-    events.on('connectionChanged', state => state === 'online' && syncTask.trigger());
+    function scheduleSync() {
+        isSyncDue = true;
+        syncTask.trigger();
+    }
+
+    SYNC_HINT_TYPES.forEach(type => connection.addFrameListener(type, scheduleSync));
+    events.on('connectionChanged', state => state === 'online' && scheduleSync());
 
     return {
-        scheduleSync: syncTask.trigger,
-        /** Resolves when the fetches begun so far have ended, whether or not they succeeded. */
-        waitForPendingFetches: () => runSerially(() => {}),
+        scheduleSync,
+        /** Resolves when every hint received so far has had its fetch, whether or not that succeeded. */
+        waitForPendingFetches: () => runSerially(() => isSyncDue && syncRooms()).catch(onError),
         stop: syncTask.stop,
         refreshRoom: roomId => runSerially(() => fetchRoom(roomId)),
 

@@ -28,7 +28,8 @@ export async function createLocalStore({ adapters, identity, events }) {
     const expiry = createExpiry({ records, writer, events, clock });
 
     async function start() {
-        await remover.purgePages();
+        // The queue is stored, so the next unlock tries again. A full disk must not keep the user out.
+        await remover.purgePages().catch(() => {});
         await expiry.start();
     }
 

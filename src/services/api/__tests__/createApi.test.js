@@ -38,6 +38,7 @@ test('every request is an operation of the OpenAPI document', async () => {
 test('the timeout is 10 seconds', async () => {
     const { api, requests } = createTestApi();
 
+    await api.listRooms();
 
     expect(requests[0].timeout).toBe(10_000);
 });

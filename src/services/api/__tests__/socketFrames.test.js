@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import { ValiError } from 'valibot';
 
-import { parseServerFrame } from '../socketFrames';
+import { parseProfile, parseServerFrame } from '../socketFrames';
 
 const PROPERTY_OPTIONS = { seed: 6455, numRuns: 500 };
 
@@ -44,4 +45,12 @@ test('an envelope with a replaced field is refused or keeps that field’s type'
     });
 
     fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test.each([{ public_key: '%' }, { created_at: 'never' }])('a profile whose key has %j is refused', fields => {
+    const deviceKey = { id: ID, public_key: `${'A'.repeat(43)}=`, created_at: '2027-01-01T00:00:00Z', revoked: false };
+    const parseWithKey = key => parseProfile({ account_id: ID, username: 'river_owl', device_keys: [key] });
+    expect(parseWithKey(deviceKey).device_keys).toEqual([deviceKey]);
+
+    expect(() => parseWithKey({ ...deviceKey, ...fields })).toThrow(ValiError);
 });

@@ -43,6 +43,17 @@ describe('finding a contact', () => {
 
         expect(await getConversation(alice, chatId)).toMatchObject({ expiresInSeconds: 3600 });
     });
+
+    test('a new chat that begins with a key-change notice also has the default timer', async () => {
+        const [alice, bob] = await Promise.all([fixture.createDevice(), fixture.createDevice()]);
+        await alice.messenger.preferences.update({ defaultExpiresInSeconds: 3600 });
+        await alice.messenger.contacts.findByUsername(bob.username);
+        await fixture.addDevice(bob);
+
+        const chatId = await alice.startChat(bob);
+
+        expect(await getConversation(alice, chatId)).toMatchObject({ expiresInSeconds: 3600 });
+    });
 });
 
 describe('message requests', () => {

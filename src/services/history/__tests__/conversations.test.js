@@ -125,6 +125,19 @@ describe('deleting a chat', () => {
         expect(await restartedStore.history.getMessage(messages.at(-1).key)).toBeNull();
     });
 
+    test('does not keep the store from opening when its purge fails again', async () => {
+        await store.receiveTexts(5);
+        store.history.addRemovalHook(() => Promise.reject(new Error('killed')));
+        await expect(store.conversations.remove(store.conversationId)).rejects.toThrow('killed');
+        const { keyValueStorage } = store.adapters;
+        const database = keyValueStorage.open(store.identity.databaseName);
+        keyValueStorage.open = () => ({ ...database, setMany: () => Promise.reject(new Error('disk full')) });
+
+        const restartedStore = await store.reopen();
+
+        expect(await restartedStore.conversations.loadAll()).toEqual([]);
+    });
+
     test('lets a later message bring it back with no history', async () => {
         await store.receiveTexts(5);
         await store.conversations.remove(store.conversationId);

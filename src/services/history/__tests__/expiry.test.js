@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getPayloadKey, openTestLocalStore } from '../../../../dev/testing/testLocalStore';
 import { waitUntil } from '../../../../dev/testing/waitUntil';
+import { MAX_PENDING_TARGET_COUNT } from '../pendingAmendments';
 
 const FIVE_MINUTES_MS = 300_000;
 const DISAPPEARING = { expires_in_seconds: 300 };
@@ -85,6 +86,30 @@ test('an edit that waits for its target expires too', async () => {
     await store.receive(target);
 
     expect((await store.history.getMessage(getPayloadKey(target))).content.text).toBe('original');
+});
+
+test('an edit that waits for its target expires while the app is open', async () => {
+    const content = { target_message_id: randomUUID(), revision: 1, text: 'edited' };
+    await store.receive(store.createPeerPayload('edit', content, DISAPPEARING));
+    const recordName = `amendments/${store.conversationId}/${store.peer.accountId}:${content.target_message_id}`;
+    expect(await store.records.get(recordName)).not.toBeNull();
+
+    await store.clock.advance(FIVE_MINUTES_MS);
+
+    await waitUntil(async () => (await store.records.get(recordName)) === null);
+});
+
+test('reactions to unknown messages cannot grow a row without bound', async () => {
+    async function measureLargestRowAfterReactions(count) {
+        for (let index = 0; index < count; index += 1) {
+            const content = { target: `${randomUUID()}:${randomUUID()}`, revision: 1, emoji: '👍' };
+            await store.receive(store.createPeerPayload('reaction', content));
+        }
+        return Math.max(...[...store.storedValues.values()].map(value => value.length));
+    }
+    const rowLengthAtLimit = await measureLargestRowAfterReactions(MAX_PENDING_TARGET_COUNT);
+
+    expect(await measureLargestRowAfterReactions(10)).toBe(rowLengthAtLimit);
 });
 
 describe('timer', () => {

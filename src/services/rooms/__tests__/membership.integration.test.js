@@ -32,6 +32,27 @@ describe('notices', () => {
         expect((await admin.listNotices(roomId, 'member_joined')).at(-1)).toMatchObject({ username: eve.username });
     });
 
+    test('a join is announced before the messages that the newcomer can read, also when its fetch is slow', async () => {
+        const {
+            roomId,
+            admin,
+            members: [bob],
+        } = await fixture.createRoom();
+        const { network } = bob.adapters;
+        const { httpAdapter } = network;
+        const hasMessageArrived = () => bob.socket.listIncoming('envelope').some(frame => !frame.is_silent);
+        network.httpAdapter = request => waitUntil(hasMessageArrived).then(() => httpAdapter(request));
+        await joinTestRoom({ roomId, admin, member: await fixture.createDevice() });
+
+        await admin.sendText(roomId, 'welcome');
+        await bob.waitForText(roomId, 'welcome');
+
+        expect((await bob.listMessages(roomId)).slice(-2).map(message => message.content)).toMatchObject([
+            { kind: 'member_joined' },
+            { text: 'welcome' },
+        ]);
+    });
+
     test('a departure is announced', async () => {
         const { roomId, bob, carol } = await createRoomOfThree();
 
