@@ -1,14 +1,13 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import Svg, { Path } from 'react-native-svg';
 
 import { RADIUS, SPACING } from '~/global/theme';
-import { useAdapters, useServices } from '~/store/hooks';
+import { useAdapters } from '~/store/hooks';
 
 import AppText from './AppText';
-import EmptyState from './EmptyState';
-import LoadingState from './LoadingState';
+import CameraPermissionGate from './CameraPermissionGate';
 import { useAppTheme } from './useAppTheme';
 
 const CORNERS_PATH =
@@ -16,6 +15,12 @@ const CORNERS_PATH =
 
 /** The camera reports a code on every frame; the same text counts as a new scan after this long out of view. */
 const RESCAN_DELAY_MS = 2000;
+
+const PERMISSION_PROMPT = {
+    icon: 'qrcode-scan',
+    title: 'Scan with your camera',
+    description: 'Tacet needs the camera to read QR codes. Nothing it sees leaves this device.',
+};
 
 function Viewfinder({ onScan }) {
     const { colors } = useAppTheme();
@@ -53,54 +58,18 @@ function Viewfinder({ onScan }) {
 
 /** A square QR viewfinder, preceded by the camera permission states. The camera runs only on the focused screen. */
 export default function QrScanPanel({ onScan, hint }) {
-    const { lock } = useServices();
-    const { cameraPermission, linking } = useAdapters();
-    const [permissionStatus, setPermissionStatus] = useState(null);
-
-    useEffect(() => {
-        cameraPermission.getStatus().then(setPermissionStatus);
-    }, [cameraPermission]);
-
-    async function requestPermission() {
-        setPermissionStatus(await lock.runSystemDialog(() => cameraPermission.request()));
-    }
-
-    switch (permissionStatus) {
-        case 'granted':
-            return (
-                <View style={styles.panel}>
-                    <Viewfinder onScan={onScan} />
-                    {Boolean(hint) && (
-                        <AppText variant="subhead" color="textSecondary" align="center" style={styles.hint}>
-                            {hint}
-                        </AppText>
-                    )}
-                </View>
-            );
-        case 'undetermined':
-            return (
-                <EmptyState
-                    icon="qrcode-scan"
-                    title="Scan with your camera"
-                    description="Tacet needs the camera to read QR codes. Nothing it sees leaves this device."
-                    actionLabel="Allow camera"
-                    onAction={requestPermission}
-                />
-            );
-        case 'denied':
-            return (
-                <EmptyState
-                    icon="camera-off-outline"
-                    tone="warning"
-                    title="Camera access is off"
-                    description="Tacet needs the camera to read QR codes. You can turn it on in your device settings."
-                    actionLabel="Open device settings"
-                    onAction={() => linking.openSettings()}
-                />
-            );
-        default:
-            return <LoadingState />;
-    }
+    return (
+        <CameraPermissionGate prompt={PERMISSION_PROMPT} purpose="read QR codes">
+            <View style={styles.panel}>
+                <Viewfinder onScan={onScan} />
+                {Boolean(hint) && (
+                    <AppText variant="subhead" color="textSecondary" align="center" style={styles.hint}>
+                        {hint}
+                    </AppText>
+                )}
+            </View>
+        </CameraPermissionGate>
+    );
 }
 
 const styles = StyleSheet.create({

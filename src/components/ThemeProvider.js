@@ -14,8 +14,6 @@ import { createColors, FONTS } from '~/global/theme';
 import OverlayBackground from './OverlayBackground';
 import ToastHost from './ToastHost';
 
-export { useAppTheme } from './useAppTheme';
-
 const PAPER_FONTS = configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: 'normal' } });
 
 const NAVIGATION_FONTS = {

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 
-import { useAppTheme } from '~/components/ThemeProvider';
 import { hideToast } from '~/components/toast';
+import { useAppTheme } from '~/components/useAppTheme';
 
 import conversationScreens from './conversation/screens';
 import homeScreens from './home/screens';

@@ -1,7 +1,8 @@
 import { renderHook } from '@testing-library/react-native';
 import { MD3DarkTheme } from 'react-native-paper';
 
-import ThemeProvider, { useAppTheme } from '../ThemeProvider';
+import ThemeProvider from '../ThemeProvider';
+import { useAppTheme } from '../useAppTheme';
 
 function renderTheme(themeMode) {
     const wrapper = ({ children }) => <ThemeProvider themeMode={themeMode}>{children}</ThemeProvider>;

@@ -5,7 +5,7 @@ import { ratePassword } from '~/global/passwordStrength';
 import { RADIUS, SPACING } from '~/global/theme';
 
 import AppText from '../AppText';
-import { useAppTheme } from '../ThemeProvider';
+import { useAppTheme } from '../useAppTheme';
 import { useDebouncedValue } from './useDebouncedValue';
 
 const RATING_DELAY_MS = 150;

@@ -15,6 +15,6 @@ export function useSignOut() {
                 showToast('Erased. The server still lists this device: remove it when you next sign in.');
             }
         },
-        onError: error => showErrorToast(error),
+        onError: showErrorToast,
     });
 }

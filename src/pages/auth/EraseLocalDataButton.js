@@ -14,7 +14,7 @@ export default function EraseLocalDataButton() {
     const erasure = useMutation({
         mutationFn: account.eraseLocalData,
         onSuccess: () => localData.refetch(),
-        onError: error => showErrorToast(error),
+        onError: showErrorToast,
         onSettled: () => setIsConfirming(false),
     });
 

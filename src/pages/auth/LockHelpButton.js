@@ -25,7 +25,7 @@ export default function LockHelpButton({ onSignIn }) {
                         onPress: onSignIn,
                     },
                     {
-                        icon: 'delete-outline',
+                        icon: 'trash-can-outline',
                         label: 'Erase and start over',
                         description: 'A forgotten password can’t be reset',
                         isDestructive: true,

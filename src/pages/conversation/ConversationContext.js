@@ -10,9 +10,9 @@ import { createContext, useContext } from 'react';
  * @property {boolean} isRoom
  * @property {boolean} isRequest Links are inert until the request is accepted.
  * @property {boolean} canPost
+ * @property {boolean} isEditing No reply or second edit can start, since either would discard the unsaved edit.
  * @property {(overlay: {type: string, messageKey?: string, url?: string}) => void} openOverlay
  * @property {(message: object) => void} startReply
- * @property {(message: object) => void} startEdit
  */
 export const ConversationContext = createContext(null);
 

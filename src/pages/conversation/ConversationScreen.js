@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAppTheme } from '~/components/ThemeProvider';
 import { showErrorToast } from '~/components/toast';
+import { useAppTheme } from '~/components/useAppTheme';
 import { useMessenger } from '~/store/hooks';
 
 import ConversationFooter from './composer/ConversationFooter';
@@ -41,9 +41,9 @@ function ConversationView({ conversation, timelineId, initialMessageKey }) {
     const contact = useContact(conversation.peerAccountId);
     const inputRef = useRef(null);
     const [overlay, setOverlay] = useState(null);
-    const [editedMessage, setEditedMessage] = useState(null);
 
     const isRoom = conversation.kind === 'room';
+    const isEditing = Boolean(conversation.editedMessageKey);
     const canPost = !conversation.closedReason && !isRequest && !contact?.isBlocked;
 
     const context = useMemo(
@@ -53,16 +53,15 @@ function ConversationView({ conversation, timelineId, initialMessageKey }) {
             isRoom,
             isRequest,
             canPost,
+            isEditing,
             openOverlay: setOverlay,
-            startEdit: setEditedMessage,
             startReply(message) {
-                setEditedMessage(null);
                 conversations
                     .updateDraft(conversationId, { replyTo: message.key })
                     .then(() => inputRef.current?.focus(), showErrorToast);
             },
         }),
-        [conversations, conversationId, timelineId, isRoom, isRequest, canPost],
+        [conversations, conversationId, timelineId, isRoom, isRequest, canPost, isEditing],
     );
 
     return (
@@ -78,13 +77,7 @@ function ConversationView({ conversation, timelineId, initialMessageKey }) {
                     ]}
                 >
                     <Timeline initialMessageKey={initialMessageKey} />
-                    <ConversationFooter
-                        conversation={conversation}
-                        contact={contact}
-                        inputRef={inputRef}
-                        editedMessage={editedMessage}
-                        onEditEnd={() => setEditedMessage(null)}
-                    />
+                    <ConversationFooter conversation={conversation} contact={contact} inputRef={inputRef} />
                 </KeyboardAvoidingView>
                 <MessageOverlays overlay={overlay} onChange={setOverlay} />
             </View>

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
-import ActionSheet from '~/components/ActionSheet';
 import ListRow from '~/components/ListRow';
+import TimerSheet from '~/components/TimerSheet';
 import { showErrorToast } from '~/components/toast';
 import { formatTimer } from '~/global/formatting';
-import { TIMER_OPTIONS_SECONDS } from '~/global/timers';
 import { useMessenger } from '~/store/hooks';
 
 import { useConversation } from './hooks/useConversation';
@@ -38,14 +37,11 @@ export default function TimerRow({ conversationId, isReadOnly = false }) {
                 hasChevron={canChange}
                 onPress={canChange ? () => setIsSheetVisible(true) : undefined}
             />
-            <ActionSheet
+            <TimerSheet
                 isVisible={isSheetVisible}
                 title="New messages disappear after"
-                actions={[null, ...TIMER_OPTIONS_SECONDS].map(seconds => ({
-                    label: formatTimer(seconds),
-                    isSelected: seconds === expiresInSeconds,
-                    onPress: () => selectTimer(seconds),
-                }))}
+                selectedSeconds={expiresInSeconds}
+                onSelect={selectTimer}
                 onDismiss={() => setIsSheetVisible(false)}
             />
         </>

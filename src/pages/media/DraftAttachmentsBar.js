@@ -5,8 +5,8 @@ import { useNavigation } from '@react-navigation/native';
 import AppText from '~/components/AppText';
 import ConfirmDialog from '~/components/ConfirmDialog';
 import IconButton from '~/components/IconButton';
-import { useAppTheme } from '~/components/ThemeProvider';
 import Touchable from '~/components/Touchable';
+import { useAppTheme } from '~/components/useAppTheme';
 import { RADIUS, SPACING } from '~/global/theme';
 
 import { describeItems } from './common/labels';

@@ -6,7 +6,7 @@ import { showErrorToast } from '~/components/toast';
 import { useMessenger, useServices } from '~/store/hooks';
 import { selectSettings } from '~/store/reducers/settings';
 
-import { DELIVERY_NOTES, NOTIFICATION_REASON } from './texts';
+import { DELIVERY_NOTES, PRIVACY_NOTE } from './texts';
 
 /** Gives the reason for the notification permission before the system asks. It stays until it is answered. */
 export default function NotificationOffer({ style }) {
@@ -22,7 +22,8 @@ export default function NotificationOffer({ style }) {
     return (
         <Banner
             icon="bell-outline"
-            text={isIos ? `${NOTIFICATION_REASON} ${DELIVERY_NOTES.ios}` : NOTIFICATION_REASON}
+            title="Know when someone writes"
+            text={isIos ? `${PRIVACY_NOTE} ${DELIVERY_NOTES.ios}` : PRIVACY_NOTE}
             actions={[
                 { label: 'Turn on', onPress: () => answer.mutate(notifications.enable) },
                 { label: 'No thanks', onPress: () => answer.mutate(notifications.disable) },

@@ -14,7 +14,7 @@ import { SPACING } from '~/global/theme';
 import { useMessenger, useServices } from '~/store/hooks';
 import { selectSettings } from '~/store/reducers/settings';
 
-import { DELIVERY_NOTES, NOTIFICATION_REASON } from './texts';
+import { DELIVERY_NOTES, PRIVACY_NOTE } from './texts';
 
 /** The permission and the battery restriction, read again whenever the user returns from the phone's settings. */
 function useDeviceStatus() {
@@ -41,8 +41,8 @@ export default function NotificationsScreen() {
         onError: showErrorToast,
     });
 
-    const wantsPermission = isEnabled || hasErrorCode(toggle.error, 'notification_permission_denied');
-    const isBlocked = wantsPermission && status?.hasPermission === false;
+    const isPermissionNeeded = isEnabled || hasErrorCode(toggle.error, 'notification_permission_denied');
+    const isBlocked = isPermissionNeeded && status?.hasPermission === false;
 
     return (
         <Screen header={<Header title="Notifications" />} isScrollable style={styles.content}>
@@ -66,18 +66,18 @@ export default function NotificationsScreen() {
                     style={styles.banner}
                 />
             )}
-            <ListSection footer={DELIVERY_NOTES[adapters.config.platform]}>
+            <ListSection footer={`${PRIVACY_NOTE} ${DELIVERY_NOTES[adapters.config.platform]}`}>
                 <ListRow
                     icon="bell-outline"
                     title="Notify me"
-                    description={NOTIFICATION_REASON}
+                    description="When someone writes"
                     switchValue={isEnabled}
                     onSwitchChange={toggle.mutate}
                 />
                 <ListRow
                     icon="bell-ring-outline"
                     title="Send a test notification"
-                    description="Goes through the server to your devices."
+                    description="Checks that they arrive"
                     disabled={!isEnabled || isBlocked || testPush.isPending}
                     onPress={() => testPush.mutate()}
                 />

@@ -1,4 +1,4 @@
-export const NOTIFICATION_REASON = 'Know when someone writes. Notifications say only “New message”, never who or what.';
+export const PRIVACY_NOTE = 'Notifications say only “New message”, never who or what.';
 
 export const DELIVERY_NOTES = {
     android:

@@ -12,7 +12,7 @@ import ListSection from '~/components/ListSection';
 import Screen from '~/components/Screen';
 import SectionTitle from '~/components/SectionTitle';
 import Tag from '~/components/Tag';
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { getErrorMessage } from '~/global/errors';
 import { formatCount, getConversationName } from '~/global/formatting';
 import { RADIUS, SPACING } from '~/global/theme';

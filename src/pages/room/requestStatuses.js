@@ -4,7 +4,7 @@ export const REQUEST_STATUSES = {
         icon: 'clock-outline',
         tone: 'neutral',
         title: 'Request pending',
-        description: 'An admin will review it. The room appears in Chats as soon as you’re in.',
+        description: 'An admin will review it. Once you’re in, the room appears in Chats.',
     },
     approved: {
         icon: 'check',

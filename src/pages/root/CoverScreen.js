@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import Mark from '~/components/Mark';
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 
 /** An opaque screen with only the mark. It continues the splash screen, and hides content from the app switcher. */
 export default function CoverScreen() {

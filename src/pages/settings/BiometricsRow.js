@@ -12,7 +12,7 @@ export default function BiometricsRow() {
     const { biometrics, reload } = useBiometrics();
     const change = useMutation({
         mutationFn: isEnabled => lock.setBiometricsEnabled(isEnabled),
-        onError: error => showErrorToast(error),
+        onError: showErrorToast,
         onSettled: () => reload(),
     });
 

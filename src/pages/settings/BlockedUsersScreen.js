@@ -6,11 +6,10 @@ import EmptyState from '~/components/EmptyState';
 import Header from '~/components/Header';
 import ListRow from '~/components/ListRow';
 import ListSection from '~/components/ListSection';
+import QueryResult from '~/components/QueryResult';
 import Screen from '~/components/Screen';
 import { showErrorToast, showToast } from '~/components/toast';
 import { useMessenger, useMessengerEvent } from '~/store/hooks';
-
-import QueryResult from './QueryResult';
 
 function BlockedUserRow({ user: { accountId, username }, onUnblocked }) {
     const { contacts } = useMessenger();
@@ -20,7 +19,7 @@ function BlockedUserRow({ user: { accountId, username }, onUnblocked }) {
             showToast(`${username} unblocked`);
             return onUnblocked();
         },
-        onError: error => showErrorToast(error),
+        onError: showErrorToast,
     });
 
     return (

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import ActionSheet from '~/components/ActionSheet';
 import ListRow from '~/components/ListRow';
+import TimerSheet from '~/components/TimerSheet';
 import { showErrorToast } from '~/components/toast';
 import { formatTimer } from '~/global/formatting';
-import { TIMER_OPTIONS_SECONDS } from '~/global/timers';
 import { useMessenger } from '~/store/hooks';
 
 export default function DefaultTimerRow() {
@@ -15,7 +14,7 @@ export default function DefaultTimerRow() {
     const change = useMutation({
         mutationFn: defaultExpiresInSeconds => preferences.update({ defaultExpiresInSeconds }),
         onSuccess: () => refetch(),
-        onError: error => showErrorToast(error),
+        onError: showErrorToast,
     });
 
     return (
@@ -27,15 +26,12 @@ export default function DefaultTimerRow() {
                 hasChevron
                 onPress={() => setIsSheetVisible(true)}
             />
-            <ActionSheet
+            <TimerSheet
                 isVisible={isSheetVisible}
                 onDismiss={() => setIsSheetVisible(false)}
                 title="Timer for chats that you start"
-                actions={[null, ...TIMER_OPTIONS_SECONDS].map(seconds => ({
-                    label: formatTimer(seconds),
-                    isSelected: seconds === data?.defaultExpiresInSeconds,
-                    onPress: () => change.mutate(seconds),
-                }))}
+                selectedSeconds={data?.defaultExpiresInSeconds}
+                onSelect={change.mutate}
             />
         </>
     );

@@ -7,13 +7,12 @@ import Header from '~/components/Header';
 import IconBadge from '~/components/IconBadge';
 import ListRow from '~/components/ListRow';
 import ListSection from '~/components/ListSection';
+import QueryResult from '~/components/QueryResult';
 import Screen from '~/components/Screen';
 import { showErrorToast, showToast } from '~/components/toast';
 import { formatFingerprint } from '~/global/formatting';
 import { SPACING } from '~/global/theme';
 import { useAdapters, useMessenger } from '~/store/hooks';
-
-import QueryResult from './QueryResult';
 
 export default function DeviceFingerprintScreen({ navigation }) {
     const { clipboard } = useAdapters();

@@ -8,12 +8,11 @@ import Header from '~/components/Header';
 import IconButton from '~/components/IconButton';
 import ListRow from '~/components/ListRow';
 import ListSection from '~/components/ListSection';
+import QueryResult from '~/components/QueryResult';
 import Screen from '~/components/Screen';
 import { showErrorToast } from '~/components/toast';
 import { MAX_DEVICE_KEY_COUNT } from '~/global/limits';
 import { useMessenger, useMessengerEvent } from '~/store/hooks';
-
-import QueryResult from './QueryResult';
 
 function RemovableDeviceRow({ device, onRemoved }) {
     const { api } = useMessenger();
@@ -21,7 +20,7 @@ function RemovableDeviceRow({ device, onRemoved }) {
     const removal = useMutation({
         mutationFn: () => api.revokeDeviceKey(device.id),
         onSuccess: onRemoved,
-        onError: error => showErrorToast(error),
+        onError: showErrorToast,
         onSettled: () => setIsConfirming(false),
     });
 
@@ -31,7 +30,7 @@ function RemovableDeviceRow({ device, onRemoved }) {
                 device={device}
                 right={
                     <IconButton
-                        icon="delete-outline"
+                        icon="trash-can-outline"
                         label={`Remove device ${device.fingerprint.slice(0, 4)}`}
                         color="error"
                         onPress={() => setIsConfirming(true)}

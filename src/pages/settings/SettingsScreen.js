@@ -72,7 +72,7 @@ export default function SettingsScreen({ navigation }) {
                     {...getLinkProps('SignOut')}
                 />
                 <ListRow
-                    icon="delete-outline"
+                    icon="trash-can-outline"
                     title="Delete account"
                     description="Removes it for good"
                     isDestructive

@@ -34,7 +34,7 @@ export default function SignOutScreen() {
                     onPress={() => setShouldErase(false)}
                 />
                 <ListRow
-                    icon="delete-outline"
+                    icon="trash-can-outline"
                     title="Erase my chats"
                     description="Also removes this device from your account."
                     isSelected={shouldErase}

@@ -212,3 +212,13 @@ test('a deleted chat says that it is gone', async () => {
 
     expect(await screen.findByText('This chat is gone')).toBeOnTheScreen();
 });
+
+test('a chat that cannot be read offers Retry and is not reported as gone', async () => {
+    const fixture = await openConversationFixture();
+    jest.spyOn(fixture.conversations, 'get').mockRejectedValue(new Error('Storage read failed'));
+
+    await fixture.render(ConversationScreen, { conversationId: 'unlisted' });
+
+    expect(await screen.findByText('This chat didn’t open')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});

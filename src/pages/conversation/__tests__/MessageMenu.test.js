@@ -100,3 +100,70 @@ test('an edit that changes nothing sends nothing', async () => {
 
     expect(fixture.queuedPayloads.map(payload => payload.payload_type)).toEqual(['text']);
 });
+
+async function renderUnsavedEdit(text) {
+    const fixture = await renderOwnMessage();
+    await openMenu();
+    await fixture.press('Edit');
+    fireEvent.changeText(screen.getByLabelText('Message'), text);
+    return fixture;
+}
+
+test('an unsaved edit returns when the chat is opened again', async () => {
+    const fixture = await renderUnsavedEdit('at 8');
+    screen.unmount();
+    await fixture.waitForWrites();
+
+    await fixture.render(ConversationScreen);
+
+    expect(await screen.findByText('Editing')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('at 8');
+});
+
+test('a cancelled edit is not stored', async () => {
+    const fixture = await renderUnsavedEdit('at 8');
+
+    await fixture.press('Cancel edit');
+    await fixture.waitForWrites();
+
+    expect((await fixture.getConversation()).editDraft).toBeNull();
+});
+
+test('no reply or second edit is offered during an edit', async () => {
+    await renderUnsavedEdit('at 8');
+
+    await openMenu();
+
+    expect(screen.queryByRole('button', { name: /^(Reply|Edit)$/ })).toBeNull();
+});
+
+async function reactWithTypedText(text) {
+    const { fixture } = await openMenuOfIncomingMessage();
+    await fixture.press('More reactions');
+    await fixture.press('Other emoji');
+    fireEvent.changeText(screen.getByLabelText('Emoji'), text);
+    await fixture.press('React');
+    return fixture;
+}
+
+test('the last emoji typed is sent as a reaction', async () => {
+    const fixture = await reactWithTypedText('🦉👩🏽‍🚀');
+
+    expect(fixture.queuedPayloads).toMatchObject([{ content: { emoji: '👩🏽‍🚀' } }]);
+});
+
+test('a letter is not sent as a reaction', async () => {
+    const fixture = await reactWithTypedText('a');
+
+    expect(screen.getByText('Switch your keyboard to emoji and pick one')).toBeOnTheScreen();
+    expect(fixture.queuedPayloads).toEqual([]);
+});
+
+test('a typed reaction can be removed from the menu', async () => {
+    const fixture = await reactWithTypedText('🦉');
+
+    await openMenu();
+    await fixture.press('Remove reaction 🦉');
+
+    expect(fixture.queuedPayloads.at(-1).content.emoji).toBeNull();
+});

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppIcon from '~/components/AppIcon';
 import AppText from '~/components/AppText';
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { getAvatarColors, SPACING } from '~/global/theme';
 
 import { hasContent } from '../messageRules';

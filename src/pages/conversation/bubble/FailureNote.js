@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import AppButton from '~/components/AppButton';
 import AppText from '~/components/AppText';
+import { useAsyncAction } from '~/components/useAsyncAction';
 import { getErrorMessage } from '~/global/errors';
 import { SPACING } from '~/global/theme';
 import { useMessenger } from '~/store/hooks';
 
 import { useConversationContext } from '../ConversationContext';
-import { useAsyncAction } from '../hooks/useAsyncAction';
 
 /** Why a message was not sent, with Retry while the conversation is open. */
 export default function FailureNote({ message }) {

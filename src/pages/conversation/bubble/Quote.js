@@ -2,7 +2,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import AppText from '~/components/AppText';
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { describeMessage } from '~/global/formatting';
 import { getAvatarColors, MIN_TOUCH_SIZE, RADIUS, SPACING } from '~/global/theme';
 import { revealMessage } from '~/store/actions/timeline';

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 import AppText from '~/components/AppText';
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { RADIUS, SPACING } from '~/global/theme';
 import { useMessenger } from '~/store/hooks';
 

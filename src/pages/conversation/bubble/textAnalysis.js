@@ -20,6 +20,10 @@ function isEmoji(grapheme) {
     );
 }
 
+export function findLastEmoji(text) {
+    return [...splitGraphemes(text)].findLast(isEmoji);
+}
+
 /** True for one to three emoji and nothing else but whitespace. */
 export function isShortEmojiText(text) {
     if (text.length > MAX_LARGE_EMOJI_TEXT_LENGTH) {

@@ -1,8 +1,8 @@
 import AppButton from '~/components/AppButton';
+import { useAsyncAction } from '~/components/useAsyncAction';
 import { getConversationName } from '~/global/formatting';
 import { useMessenger } from '~/store/hooks';
 
-import { useAsyncAction } from '../hooks/useAsyncAction';
 import FooterBar from './FooterBar';
 
 export default function BlockedBar({ conversation }) {

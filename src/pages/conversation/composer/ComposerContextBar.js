@@ -4,7 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import AppIcon from '~/components/AppIcon';
 import AppText from '~/components/AppText';
 import IconButton from '~/components/IconButton';
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { MIN_TOUCH_SIZE, SPACING } from '~/global/theme';
 
 import MessageSummary from '../MessageSummary';

@@ -6,7 +6,7 @@ import KeyApprovalBar from './KeyApprovalBar';
 import RequestBar from './RequestBar';
 
 /** The composer, or the bar that says why there is none. */
-export default function ConversationFooter({ conversation, contact, inputRef, editedMessage, onEditEnd }) {
+export default function ConversationFooter({ conversation, contact, inputRef }) {
     if (conversation.closedReason) {
         return <ClosedBar conversation={conversation} />;
     }
@@ -19,8 +19,8 @@ export default function ConversationFooter({ conversation, contact, inputRef, ed
     return (
         <>
             <KeyApprovalBar />
-            {editedMessage ? (
-                <EditComposer key={editedMessage.key} message={editedMessage} onEnd={onEditEnd} />
+            {conversation.editedMessageKey ? (
+                <EditComposer messageKey={conversation.editedMessageKey} />
             ) : (
                 <Composer inputRef={inputRef} />
             )}

@@ -1,34 +1,33 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import IconButton from '~/components/IconButton';
+import { showErrorToast } from '~/components/toast';
+import { useAsyncAction } from '~/components/useAsyncAction';
 import { SPACING } from '~/global/theme';
 import { normalizeMessageText } from '~/global/validation';
-import { useMessenger, useMessengerEvent } from '~/store/hooks';
+import { useMessenger } from '~/store/hooks';
 
-import { useAsyncAction } from '../hooks/useAsyncAction';
-import { getMessageText, hasContent } from '../messageRules';
+import { useQuotedMessage } from '../hooks/useQuotedMessage';
+import { getMessageText } from '../messageRules';
 import ComposerContextBar from './ComposerContextBar';
 import LengthCounter from './LengthCounter';
 import MessageInput from './MessageInput';
+import { useEditDraftText } from './useDraftText';
 import { useTextLimit } from './useTextLimit';
 
-/** Replaces the composer while a message is edited. The conversation's draft is untouched and returns afterwards. */
-export default function EditComposer({ message, onEnd }) {
+function EditForm({ message }) {
     const { composer } = useMessenger();
     const originalText = getMessageText(message);
-    const [text, setText] = useState(originalText);
+    const [text, setText] = useEditDraftText(message);
     const limit = useTextLimit(message.conversationId, text);
+    const endEdit = () => composer.editDrafts.end(message.conversationId);
 
     const [saveEdit, isSaving] = useAsyncAction(async () => {
         if (normalizeMessageText(text) !== originalText) {
             await composer.edit(message.key, text);
         }
-        onEnd();
+        await endEdit();
     });
-
-    useMessengerEvent('messageRemoved', removed => removed.key === message.key && onEnd());
-    useMessengerEvent('messageChanged', changed => changed.key === message.key && !hasContent(changed) && onEnd());
 
     return (
         <View>
@@ -37,7 +36,7 @@ export default function EditComposer({ message, onEnd }) {
                 title="Editing"
                 message={message}
                 cancelLabel="Cancel edit"
-                onCancel={onEnd}
+                onCancel={() => endEdit().catch(showErrorToast)}
             />
             <LengthCounter limit={limit} />
             <View style={styles.row}>
@@ -52,6 +51,12 @@ export default function EditComposer({ message, onEnd }) {
             </View>
         </View>
     );
+}
+
+/** Replaces the composer while a message is edited. The conversation's draft is untouched and returns afterwards. */
+export default function EditComposer({ messageKey }) {
+    const message = useQuotedMessage(messageKey);
+    return message ? <EditForm message={message} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '~/components/AppText';
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { RADIUS, SPACING } from '~/global/theme';
 
 /** A card in the composer's position. `children` are its buttons. */

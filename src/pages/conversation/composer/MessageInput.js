@@ -1,7 +1,7 @@
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import AppText from '~/components/AppText';
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { useInputAppearance } from '~/components/useInputAppearance';
 import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '~/global/theme';
 

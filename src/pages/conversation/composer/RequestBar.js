@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import AppButton from '~/components/AppButton';
+import { useAsyncAction } from '~/components/useAsyncAction';
 import { getConversationName } from '~/global/formatting';
 import { useMessenger } from '~/store/hooks';
 
 import BlockDialog from '../contact/BlockDialog';
 import DeleteChatDialog from '../contact/DeleteChatDialog';
-import { useAsyncAction } from '../hooks/useAsyncAction';
 import FooterBar from './FooterBar';
 
 export default function RequestBar({ conversation }) {
@@ -20,7 +20,7 @@ export default function RequestBar({ conversation }) {
         <>
             <FooterBar
                 title={`${getConversationName(conversation)} wants to chat`}
-                text="Until you accept, their links are off and their files are not downloaded."
+                text="Until you accept, their links are off and their files aren’t downloaded."
             >
                 <AppButton
                     label="Block"

@@ -1,8 +1,7 @@
 import ConfirmDialog from '~/components/ConfirmDialog';
-import { getConversationName } from '~/global/formatting';
+import { useAsyncAction } from '~/components/useAsyncAction';
+import { describeBlocking } from '~/pages/dialogTexts';
 import { useMessenger } from '~/store/hooks';
-
-import { useAsyncAction } from '../hooks/useAsyncAction';
 
 export default function BlockDialog({ conversation, isVisible, onDismiss }) {
     const { contacts } = useMessenger();
@@ -15,7 +14,7 @@ export default function BlockDialog({ conversation, isVisible, onDismiss }) {
         <ConfirmDialog
             isVisible={isVisible}
             title="Block this person?"
-            message={`Messages from ${getConversationName(conversation)} won’t reach you, in rooms either, and they won’t find you in Search. They are not told.`}
+            message={describeBlocking(conversation)}
             confirmLabel="Block"
             isDestructive
             isLoading={isBlocking}

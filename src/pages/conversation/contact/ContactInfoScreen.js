@@ -17,6 +17,7 @@ import { useMessenger } from '~/store/hooks';
 import { useContact } from '../hooks/useContact';
 import { useConversation } from '../hooks/useConversation';
 import MissingConversation from '../MissingConversation';
+import MuteRow from '../MuteRow';
 import TimerRow from '../TimerRow';
 import BlockDialog from './BlockDialog';
 import DeleteChatDialog from './DeleteChatDialog';
@@ -35,7 +36,7 @@ function describeContact(conversation, contact) {
 
 export default function ContactInfoScreen({ route }) {
     const { conversationId } = route.params;
-    const { contacts, conversations } = useMessenger();
+    const { contacts } = useMessenger();
     const conversation = useConversation(conversationId);
     const contact = useContact(conversation?.peerAccountId);
     const [openDialog, setOpenDialog] = useState(null);
@@ -77,13 +78,7 @@ export default function ContactInfoScreen({ route }) {
                     hasChevron
                     onPress={() => setOpenDialog('nickname')}
                 />
-                <ListRow
-                    icon="bell-off-outline"
-                    title="Mute"
-                    description="Turn off notifications"
-                    switchValue={conversation.isMuted}
-                    onSwitchChange={isMuted => conversations.update(conversationId, { isMuted }).catch(showErrorToast)}
-                />
+                <MuteRow conversation={conversation} />
                 <TimerRow conversationId={conversationId} isReadOnly={contact?.isBlocked} />
                 <SharedMediaRow conversationId={conversationId} />
             </ListSection>

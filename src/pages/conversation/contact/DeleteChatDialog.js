@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import ConfirmDialog from '~/components/ConfirmDialog';
-import { DELETE_CHAT_DIALOG } from '~/pages/deleteChatDialog';
+import { useAsyncAction } from '~/components/useAsyncAction';
+import { DELETE_CHAT_DIALOG } from '~/pages/dialogTexts';
 import { useMessenger } from '~/store/hooks';
-
-import { useAsyncAction } from '../hooks/useAsyncAction';
 
 export default function DeleteChatDialog({ conversation, isVisible, onDismiss }) {
     const navigation = useNavigation();

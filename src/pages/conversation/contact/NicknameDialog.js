@@ -2,11 +2,10 @@ import { useState } from 'react';
 
 import ConfirmDialog from '~/components/ConfirmDialog';
 import TextField from '~/components/TextField';
+import { useAsyncAction } from '~/components/useAsyncAction';
 import { ROOM_NAME_MAX_LENGTH } from '~/global/limits';
 import { countGraphemes, normalizeRoomName } from '~/global/validation';
 import { useMessenger } from '~/store/hooks';
-
-import { useAsyncAction } from '../hooks/useAsyncAction';
 
 /** Mounted only while open, so each opening starts from the stored nickname. A nickname has a room name's rules. */
 export default function NicknameDialog({ conversation, onDismiss }) {

@@ -48,7 +48,7 @@ export default function VerifyContactScreen({ route }) {
         }
         return (
             <QrScanPanel
-                hint={`Scan the code on ${contact.username}’s phone. It is under Connect, Show QR.`}
+                hint={`Scan the code on ${contact.username}’s phone. It’s under Connect, Show QR.`}
                 onScan={code => verification.mutate(code)}
             />
         );

@@ -7,7 +7,7 @@ export function describeVerification(scan, contact) {
     const isExpectedAccount = scan.contact?.accountId === contact.accountId;
 
     if (scan.status === 'verified' && isExpectedAccount) {
-        const remainingNote = scan.contact.isVerified ? '' : ' They have another device that you have not verified.';
+        const remainingNote = scan.contact.isVerified ? '' : ' They have another device that you haven’t verified.';
         return {
             isVerified: true,
             icon: 'shield-check',
@@ -20,14 +20,14 @@ export function describeVerification(scan, contact) {
             isVerified: false,
             icon: 'shield-alert',
             tone: 'error',
-            title: 'The fingerprints don’t match',
+            title: 'Fingerprints don’t match',
             description: `This code matches none of the devices listed for ${username}. Someone may be intercepting this chat. Don’t send anything private until a scan matches.`,
         };
     }
     const descriptions = {
-        own: `That is your own code. Scan the one on ${username}’s phone.`,
-        room: 'That is a room’s code.',
-        foreign: 'That code is not from Tacet.',
+        own: `That’s your own code. Scan the one on ${username}’s phone.`,
+        room: 'That’s a room’s code.',
+        foreign: 'That code isn’t from Tacet.',
         other_server: 'That code belongs to an account on another server.',
     };
     return {

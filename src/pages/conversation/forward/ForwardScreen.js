@@ -11,15 +11,15 @@ import Header from '~/components/Header';
 import LoadingState from '~/components/LoadingState';
 import Screen from '~/components/Screen';
 import SearchField from '~/components/SearchField';
-import { useAppTheme } from '~/components/ThemeProvider';
 import { showToast } from '~/components/toast';
+import { useAppTheme } from '~/components/useAppTheme';
+import { useAsyncAction } from '~/components/useAsyncAction';
 import { formatCount, getConversationName } from '~/global/formatting';
 import { SPACING } from '~/global/theme';
 import { foldText } from '~/services/search/matching';
 import { useMessenger } from '~/store/hooks';
 import { selectListedConversations } from '~/store/reducers/conversations';
 
-import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useStoredMessage } from '../hooks/useStoredMessage';
 import { hasContent } from '../messageRules';
 import MessageSummary from '../MessageSummary';
@@ -38,8 +38,9 @@ export default function ForwardScreen({ route }) {
             return (
                 <EmptyState
                     icon="message-off-outline"
+                    tone="neutral"
                     title="This message is gone"
-                    description="It was deleted or it disappeared."
+                    description="It was deleted, or it disappeared."
                     actionLabel="Back to chat"
                     onAction={() => navigation.goBack()}
                 />
@@ -84,7 +85,9 @@ function ForwardForm({ message }) {
             toggleTarget(conversationId);
         }
         showToast(`Forwarded to ${formatCount(selectedIds.length, 'chat')}`);
-        navigation.goBack();
+        if (navigation.isFocused()) {
+            navigation.goBack();
+        }
     });
 
     return (
@@ -93,6 +96,7 @@ function ForwardForm({ message }) {
             {targets.length === 0 ? (
                 <EmptyState
                     icon="magnify"
+                    tone="neutral"
                     title="No chats found"
                     description="Try another name, or start a chat with them first."
                 />

@@ -24,6 +24,7 @@ export function useConversation(conversationId) {
             isRequest,
             closedReason,
             expiresInSeconds,
+            editedMessageKey: conversation.editDraft?.messageKey,
             role: conversation.room?.role,
             memberCount: conversation.room?.memberCount,
             pendingRequestCount: conversation.room?.pendingRequestCount,

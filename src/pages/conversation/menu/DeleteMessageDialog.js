@@ -1,7 +1,6 @@
 import ConfirmDialog from '~/components/ConfirmDialog';
+import { useAsyncAction } from '~/components/useAsyncAction';
 import { useMessenger } from '~/store/hooks';
-
-import { useAsyncAction } from '../hooks/useAsyncAction';
 
 const LOCAL_TEXTS = {
     title: 'Delete for me?',
@@ -10,7 +9,7 @@ const LOCAL_TEXTS = {
 
 const EVERYONE_TEXTS = {
     title: 'Delete for everyone?',
-    message: 'It is removed on every device in this chat. People will see that you deleted a message.',
+    message: 'It’s removed on every device in this chat. People will see that you deleted a message.',
 };
 
 export default function DeleteMessageDialog({ message, isForEveryone = false, isVisible, onDismiss }) {

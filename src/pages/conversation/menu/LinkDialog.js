@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '~/components/AppText';
 import ConfirmDialog from '~/components/ConfirmDialog';
-import { useAppTheme } from '~/components/ThemeProvider';
 import { showErrorToast } from '~/components/toast';
+import { useAppTheme } from '~/components/useAppTheme';
 import { RADIUS, SPACING } from '~/global/theme';
 import { useAdapters } from '~/store/hooks';
 

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import ActionSheet from '~/components/ActionSheet';
 import AppText from '~/components/AppText';
-import { useAppTheme } from '~/components/ThemeProvider';
 import { showErrorToast, showToast } from '~/components/toast';
+import { useAppTheme } from '~/components/useAppTheme';
 import { SPACING } from '~/global/theme';
 import { useAdapters, useMessenger } from '~/store/hooks';
 
@@ -18,7 +18,7 @@ export default function MessageMenu({ message, isVisible, onDismiss }) {
     const { colors } = useAppTheme();
     const { clipboard } = useAdapters();
     const { composer, identity } = useMessenger();
-    const { canPost, isRequest, openOverlay, startEdit, startReply } = useConversationContext();
+    const { canPost, isEditing, isRequest, openOverlay, startReply } = useConversationContext();
     const { key: messageKey } = message;
     const text = getMessageText(message);
     const canRespond = canPost && canRespondTo(message);
@@ -47,12 +47,18 @@ export default function MessageMenu({ message, isVisible, onDismiss }) {
                 </View>
                 <MessageSummary message={message} numberOfLines={2} />
             </View>
-            {canRespond && <ReactionPicker selectedEmoji={ownEmoji} onSelect={toggleReaction} />}
+            {canRespond && (
+                <ReactionPicker
+                    selectedEmoji={ownEmoji}
+                    onSelect={toggleReaction}
+                    onSelectOther={() => openOverlay({ type: 'customReaction', messageKey })}
+                />
+            )}
         </View>
     );
 
     const actions = [
-        canRespond && { icon: 'reply-outline', label: 'Reply', onPress: () => startReply(message) },
+        canRespond && !isEditing && { icon: 'reply-outline', label: 'Reply', onPress: () => startReply(message) },
         text !== '' && { icon: 'content-copy', label: 'Copy', onPress: copyText },
         hasContent(message) &&
             !isRequest && {
@@ -60,7 +66,13 @@ export default function MessageMenu({ message, isVisible, onDismiss }) {
                 label: 'Forward',
                 onPress: () => navigation.navigate('Forward', { messageKey }),
             },
-        canModify && text !== '' && { icon: 'pencil-outline', label: 'Edit', onPress: () => startEdit(message) },
+        canModify &&
+            !isEditing &&
+            text !== '' && {
+                icon: 'pencil-outline',
+                label: 'Edit',
+                onPress: () => composer.editDrafts.start(message).catch(showErrorToast),
+            },
         {
             icon: 'trash-can-outline',
             label: 'Delete for me',

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useTimelineMessage } from '../hooks/useTimelineMessage';
+import CustomReactionDialog from './CustomReactionDialog';
 import DeleteMessageDialog from './DeleteMessageDialog';
 import LinkDialog from './LinkDialog';
 import MessageMenu from './MessageMenu';
@@ -8,7 +9,7 @@ import ReactionsSheet from './ReactionsSheet';
 
 /**
  * The sheets and dialogs of a conversation, one at a time. `overlay` is null, `{type: 'link', url}`, or
- * `{type, messageKey}` with the type 'menu', 'reactions', 'deleteLocally' or 'deleteForEveryone'.
+ * `{type, messageKey}` with the type 'menu', 'reactions', 'customReaction', 'deleteLocally' or 'deleteForEveryone'.
  */
 export default function MessageOverlays({ overlay, onChange }) {
     // The previous overlay's content stays rendered while it animates out.
@@ -30,6 +31,7 @@ export default function MessageOverlays({ overlay, onChange }) {
         <>
             <MessageMenu {...getProps('menu')} />
             <ReactionsSheet {...getProps('reactions')} />
+            {overlay?.type === 'customReaction' && <CustomReactionDialog message={message} onDismiss={onDismiss} />}
             <DeleteMessageDialog {...getProps('deleteLocally')} />
             <DeleteMessageDialog {...getProps('deleteForEveryone')} isForEveryone />
         </>

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '~/components/AppText';
 import IconButton from '~/components/IconButton';
-import { useAppTheme } from '~/components/ThemeProvider';
 import Touchable from '~/components/Touchable';
+import { useAppTheme } from '~/components/useAppTheme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '~/global/theme';
 
 const COLUMN_COUNT = 6;
@@ -12,12 +12,15 @@ const COMMON_EMOJI = ['👍', '❤️', '😂', '😮', '😢'];
 const MORE_EMOJI = [
     ...['🙏', '👎', '🔥', '🎉', '👏', '😍'],
     ...['😊', '🤔', '😅', '😭', '😡', '🤯'],
-    ...['👀', '💯', '✅', '❌', '🤝', '🤫'],
+    ...['👀', '💯', '✅', '❌', '🤫'],
 ];
 
-export default function ReactionPicker({ selectedEmoji, onSelect }) {
+export default function ReactionPicker({ selectedEmoji, onSelect, onSelectOther }) {
     const { colors } = useAppTheme();
     const [isExpanded, setIsExpanded] = useState(MORE_EMOJI.includes(selectedEmoji));
+    // The user's own reaction is always offered, so that it can be removed.
+    const isCustom = Boolean(selectedEmoji) && ![...COMMON_EMOJI, ...MORE_EMOJI].includes(selectedEmoji);
+    const firstRow = isCustom ? [...COMMON_EMOJI.slice(0, -1), selectedEmoji] : COMMON_EMOJI;
 
     function renderEmoji(emoji) {
         const isSelected = emoji === selectedEmoji;
@@ -38,7 +41,7 @@ export default function ReactionPicker({ selectedEmoji, onSelect }) {
 
     return (
         <View style={styles.grid}>
-            {COMMON_EMOJI.map(renderEmoji)}
+            {firstRow.map(renderEmoji)}
             <View style={styles.cell}>
                 <IconButton
                     icon={isExpanded ? 'chevron-up' : 'plus'}
@@ -48,6 +51,11 @@ export default function ReactionPicker({ selectedEmoji, onSelect }) {
                 />
             </View>
             {isExpanded && MORE_EMOJI.map(renderEmoji)}
+            {isExpanded && (
+                <View style={styles.cell}>
+                    <IconButton icon="keyboard-outline" label="Other emoji" variant="tonal" onPress={onSelectOther} />
+                </View>
+            )}
         </View>
     );
 }

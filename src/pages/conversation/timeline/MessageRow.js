@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Avatar from '~/components/Avatar';
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { SPACING } from '~/global/theme';
 import { useAdapters } from '~/store/hooks';
 import { selectTimeline } from '~/store/reducers/timeline';
@@ -22,7 +22,7 @@ const AVATAR_COLUMN_WIDTH = AVATAR_SIZE + SPACING.sm;
 function MessageRow({ messageKey, isFirstInGroup, isLastInGroup }) {
     const { colors } = useAppTheme();
     const { haptics } = useAdapters();
-    const { timelineId, isRoom, canPost, openOverlay, startReply } = useConversationContext();
+    const { timelineId, isRoom, canPost, isEditing, openOverlay, startReply } = useConversationContext();
     const message = useTimelineMessage(messageKey);
     const isHighlighted = useSelector(state => selectTimeline(state, timelineId)?.highlightedKey === messageKey);
 
@@ -39,7 +39,10 @@ function MessageRow({ messageKey, isFirstInGroup, isLastInGroup }) {
     return (
         <View testID="message" style={isFirstInGroup && styles.firstInGroup}>
             <View style={[styles.row, isHighlighted && { backgroundColor: colors.accentContainer }]}>
-                <SwipeToReply isEnabled={canPost && canRespondTo(message)} onReply={() => startReply(message)}>
+                <SwipeToReply
+                    isEnabled={canPost && !isEditing && canRespondTo(message)}
+                    onReply={() => startReply(message)}
+                >
                     <View style={[styles.line, message.isOutgoing && styles.outgoingLine]}>
                         {hasAvatarColumn && (
                             <View style={styles.avatarColumn}>

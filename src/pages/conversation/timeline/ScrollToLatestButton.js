@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 
 import AppIcon from '~/components/AppIcon';
 import CountBadge from '~/components/CountBadge';
-import { useAppTheme } from '~/components/ThemeProvider';
 import Touchable from '~/components/Touchable';
+import { useAppTheme } from '~/components/useAppTheme';
 import { formatCount } from '~/global/formatting';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '~/global/theme';
 import { selectTimeline } from '~/store/reducers/timeline';

@@ -4,15 +4,15 @@ import { useNavigation } from '@react-navigation/native';
 import AppIcon from '~/components/AppIcon';
 import AppText from '~/components/AppText';
 import Fingerprint from '~/components/Fingerprint';
-import { useAppTheme } from '~/components/ThemeProvider';
 import Touchable from '~/components/Touchable';
+import { useAppTheme } from '~/components/useAppTheme';
 import { describeNotice, formatTime } from '~/global/formatting';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '~/global/theme';
 
 import { useConversationContext } from '../ConversationContext';
 
 const EXPLANATIONS = {
-    key_changed: 'This happens after a sign-in on a new device. To be sure it is them, compare the new fingerprint.',
+    key_changed: 'This happens after a sign-in on a new device. To be sure it’s them, compare the new fingerprint.',
     undecryptable: 'It was damaged or altered on the way. Ask them to send it again.',
 };
 

@@ -43,11 +43,11 @@ function Timeline({ initialMessageKey }) {
 
     return (
         <View style={styles.container}>
-            {status === 'loading' && <LoadingState label="Loading messages" />}
+            {status === 'loading' && <LoadingState />}
             {status === 'failed' && (
                 <ErrorState
-                    title="Couldn’t load messages"
-                    description="Tacet could not read this chat from your device. Nothing was deleted."
+                    title="Your messages didn’t load"
+                    description="Tacet couldn’t read them from this device. Nothing was deleted."
                     onRetry={loadTimeline}
                 />
             )}

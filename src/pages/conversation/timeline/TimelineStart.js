@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppIcon from '~/components/AppIcon';
 import AppText from '~/components/AppText';
 import ConversationAvatar from '~/components/ConversationAvatar';
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { getConversationName } from '~/global/formatting';
 import { RADIUS, SPACING } from '~/global/theme';
 

@@ -5,7 +5,7 @@ import ActionSheet from '~/components/ActionSheet';
 import ConfirmDialog from '~/components/ConfirmDialog';
 import { showErrorToast } from '~/components/toast';
 import { getConversationName } from '~/global/formatting';
-import { DELETE_CHAT_DIALOG } from '~/pages/deleteChatDialog';
+import { DELETE_CHAT_DIALOG, describeBlocking } from '~/pages/dialogTexts';
 import { useMessenger } from '~/store/hooks';
 import { selectConversation } from '~/store/reducers/conversations';
 
@@ -18,7 +18,7 @@ function getRemoval(step, conversation, { contacts, rooms }) {
             return {
                 dialog: {
                     title: 'Block this person?',
-                    message: `${getConversationName(conversation)} won’t be able to message you or find you, and isn’t told. This chat is deleted.`,
+                    message: `${describeBlocking(conversation)} This chat is deleted.`,
                     confirmLabel: 'Block',
                 },
                 prepare: () => contacts.block(conversation.peerAccountId),

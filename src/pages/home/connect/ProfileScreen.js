@@ -16,6 +16,7 @@ import Screen from '~/components/Screen';
 import Tag from '~/components/Tag';
 import { formatCount } from '~/global/formatting';
 import { parseInviteCode } from '~/global/inviteCodes';
+import { formatServerName } from '~/global/serverName';
 import { SPACING } from '~/global/theme';
 import { useMessenger } from '~/store/hooks';
 
@@ -49,7 +50,7 @@ function describeRefusal({ status, serverUrl }, invite) {
                 icon: 'web',
                 tone: 'warning',
                 title: 'This invite is for another server',
-                description: `It only works with an account on ${serverUrl}. To use it, sign out and choose that server.`,
+                description: `It only works with an account on ${formatServerName(serverUrl)}. To use it, sign out and choose that server.`,
             };
         default:
             return {

@@ -1,56 +1,14 @@
-import { useEffect, useState } from 'react';
-
-import EmptyState from '~/components/EmptyState';
+import CameraPermissionGate from '~/components/CameraPermissionGate';
 import Header from '~/components/Header';
-import LoadingState from '~/components/LoadingState';
-import { useAdapters, useServices } from '~/store/hooks';
 
 import MediaScreen from '../common/MediaScreen';
 import Viewfinder from './Viewfinder';
 
-const EXPLANATION = 'What you capture here is encrypted, and isn’t saved to your gallery.';
-
-function CameraContent({ conversationId, onCaptured }) {
-    const { lock } = useServices();
-    const { cameraPermission, linking } = useAdapters();
-    const [permissionStatus, setPermissionStatus] = useState(null);
-
-    useEffect(() => {
-        cameraPermission.getStatus().then(setPermissionStatus);
-    }, [cameraPermission]);
-
-    async function requestPermission() {
-        setPermissionStatus(await lock.runSystemDialog(() => cameraPermission.request()));
-    }
-
-    switch (permissionStatus) {
-        case 'granted':
-            return <Viewfinder conversationId={conversationId} onCaptured={onCaptured} />;
-        case 'undetermined':
-            return (
-                <EmptyState
-                    icon="camera-outline"
-                    title="Take photos and videos"
-                    description={EXPLANATION}
-                    actionLabel="Allow camera"
-                    onAction={requestPermission}
-                />
-            );
-        case 'denied':
-            return (
-                <EmptyState
-                    icon="camera-off-outline"
-                    tone="warning"
-                    title="Camera access is off"
-                    description="Tacet needs the camera to take photos and videos. You can turn it on in your device settings."
-                    actionLabel="Open device settings"
-                    onAction={() => linking.openSettings()}
-                />
-            );
-        default:
-            return <LoadingState />;
-    }
-}
+const PERMISSION_PROMPT = {
+    icon: 'camera-outline',
+    title: 'Take photos and videos',
+    description: 'What you capture here is encrypted, and isn’t saved to your gallery.',
+};
 
 export default function CameraScreen({ route, navigation }) {
     const { conversationId } = route.params;
@@ -61,7 +19,9 @@ export default function CameraScreen({ route, navigation }) {
     return (
         <MediaScreen>
             <Header title="Camera" />
-            <CameraContent conversationId={conversationId} onCaptured={openPreview} />
+            <CameraPermissionGate prompt={PERMISSION_PROMPT} purpose="take photos and videos">
+                <Viewfinder conversationId={conversationId} onCaptured={openPreview} />
+            </CameraPermissionGate>
         </MediaScreen>
     );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Image } from 'expo-image';
 import { thumbHashToDataURL } from 'thumbhash';
 
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { useAdapters } from '~/store/hooks';
 
 import { useDecryptedUri } from '../hooks/useDecryptedUri';

@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { createColors } from '~/global/theme';
 
 /** The root view of the viewer, camera and preview: black, with the dark palette in both themes. */

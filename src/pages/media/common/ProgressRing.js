@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { MIN_TOUCH_SIZE } from '~/global/theme';
 
 const STROKE_WIDTH = 2.5;

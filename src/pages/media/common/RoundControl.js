@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppIcon from '~/components/AppIcon';
-import { useAppTheme } from '~/components/ThemeProvider';
 import Touchable from '~/components/Touchable';
+import { useAppTheme } from '~/components/useAppTheme';
 import { MIN_TOUCH_SIZE, RADIUS } from '~/global/theme';
 
 import ProgressRing from './ProgressRing';

@@ -1,8 +1,8 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { useAppTheme } from '~/components/ThemeProvider';
 import { showErrorToast } from '~/components/toast';
+import { useAppTheme } from '~/components/useAppTheme';
 import { formatDuration, formatFileSize } from '~/global/formatting';
 import { SPACING } from '~/global/theme';
 

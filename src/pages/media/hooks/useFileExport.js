@@ -1,23 +1,11 @@
-import { useState } from 'react';
-
-import { showErrorToast, showToast } from '~/components/toast';
+import { showToast } from '~/components/toast';
+import { useAsyncAction } from '~/components/useAsyncAction';
 import { useMessenger } from '~/store/hooks';
 
 /** Returns `{share, save, isExporting}`. Both functions decrypt a stored attachment and open a system dialog. */
 export function useFileExport() {
     const { attachments } = useMessenger();
-    const [isExporting, setIsExporting] = useState(false);
-
-    async function runExport(exportFile) {
-        setIsExporting(true);
-        try {
-            await exportFile();
-        } catch (error) {
-            showErrorToast(error);
-        } finally {
-            setIsExporting(false);
-        }
-    }
+    const [runExport, isExporting] = useAsyncAction(exportFile => exportFile());
 
     return {
         isExporting,

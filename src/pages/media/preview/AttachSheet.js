@@ -4,9 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import AppIcon from '~/components/AppIcon';
 import AppText from '~/components/AppText';
 import BottomSheet from '~/components/BottomSheet';
-import { useAppTheme } from '~/components/ThemeProvider';
 import { showErrorToast } from '~/components/toast';
 import Touchable from '~/components/Touchable';
+import { useAppTheme } from '~/components/useAppTheme';
 import { RADIUS, SPACING } from '~/global/theme';
 import { useMessenger } from '~/store/hooks';
 

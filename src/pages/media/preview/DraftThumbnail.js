@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import AppIcon from '~/components/AppIcon';
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { RADIUS } from '~/global/theme';
 
 import AttachmentImage from '../common/AttachmentImage';

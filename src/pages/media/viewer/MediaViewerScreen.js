@@ -47,6 +47,7 @@ export default function MediaViewerScreen({ route, navigation }) {
             {!isLoading && !error && (
                 <EmptyState
                     icon="image-off-outline"
+                    tone="neutral"
                     title="This message is gone"
                     description="It was deleted, or it disappeared."
                     actionLabel="Go back"

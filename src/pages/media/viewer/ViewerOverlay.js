@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '~/components/AppText';
 import Header from '~/components/Header';
 import IconButton from '~/components/IconButton';
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { useCurrentTime } from '~/components/useCurrentTime';
 import { formatDay, formatTime } from '~/global/formatting';
 import { SPACING } from '~/global/theme';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '~/global/theme';
 
 /** Takes the place and the shape of the message field while a voice message is recorded or reviewed. */

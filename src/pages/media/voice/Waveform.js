@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { MAX_WAVEFORM_LEVEL } from '~/services/attachments/voiceRecording';
 
 const HEIGHT = 24;

@@ -6,6 +6,7 @@ import Header from '~/components/Header';
 import QrScanPanel from '~/components/QrScanPanel';
 import Screen from '~/components/Screen';
 import { parseInviteCode } from '~/global/inviteCodes';
+import { formatServerName } from '~/global/serverName';
 import { SPACING } from '~/global/theme';
 import { normalizeServerUrl } from '~/global/validation';
 import { useMessenger } from '~/store/hooks';
@@ -20,7 +21,7 @@ export default function ScanRoomScreen({ navigation }) {
         if (invite?.kind !== 'room') {
             setErrorText('That’s not a room’s code. Admins find it in Room settings.');
         } else if (normalizeServerUrl(invite.serverUrl) !== identity.serverUrl) {
-            setErrorText(`That room is on another server: ${invite.serverUrl}`);
+            setErrorText(`That room is on another server: ${formatServerName(invite.serverUrl)}`);
         } else {
             navigation.popTo('JoinRoom', { roomId: invite.roomId });
         }

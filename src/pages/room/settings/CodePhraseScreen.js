@@ -19,7 +19,9 @@ export default function CodePhraseScreen({ navigation, route }) {
     async function saveCodePhrase(codePhrase) {
         await rooms.setCodePhrase(roomId, codePhrase);
         showToast(codePhrase === null ? 'Code phrase removed' : 'Code phrase saved');
-        navigation.goBack();
+        if (navigation.isFocused()) {
+            navigation.goBack();
+        }
     }
 
     const removal = useMutation({ mutationFn: () => saveCodePhrase(null), onError: showErrorToast });

@@ -4,9 +4,8 @@ import { FlashList } from '@shopify/flash-list';
 
 import AppButton from '~/components/AppButton';
 import EmptyState from '~/components/EmptyState';
-import ErrorState from '~/components/ErrorState';
 import Header from '~/components/Header';
-import LoadingState from '~/components/LoadingState';
+import QueryResult from '~/components/QueryResult';
 import Screen from '~/components/Screen';
 import { SPACING } from '~/global/theme';
 
@@ -41,12 +40,6 @@ export default function JoinRequestsScreen({ navigation, route }) {
     }
 
     function renderContent() {
-        if (query.isError) {
-            return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
-        }
-        if (query.isPending) {
-            return <LoadingState />;
-        }
         if (requests.length === 0) {
             return (
                 <EmptyState
@@ -81,7 +74,11 @@ export default function JoinRequestsScreen({ navigation, route }) {
     );
     const title = selectedIds.length > 0 ? `${selectedIds.length} selected` : 'Join requests';
 
-    return <Screen header={<Header title={title} actions={selectAllButton} />}>{renderContent()}</Screen>;
+    return (
+        <Screen header={<Header title={title} actions={selectAllButton} />}>
+            <QueryResult query={query}>{renderContent}</QueryResult>
+        </Screen>
+    );
 }
 
 const styles = StyleSheet.create({

@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 
 import EmptyState from '~/components/EmptyState';
-import ErrorState from '~/components/ErrorState';
 import Header from '~/components/Header';
-import LoadingState from '~/components/LoadingState';
+import QueryResult from '~/components/QueryResult';
 import Screen from '~/components/Screen';
 import SearchField from '~/components/SearchField';
 import { SPACING } from '~/global/theme';
@@ -49,23 +48,21 @@ function MemberList({ room }) {
 }
 
 export default function RoomMembersScreen({ route }) {
-    const { data: room, error, isPending, refetch } = useRoom(route.params.conversationId);
+    const query = useRoom(route.params.conversationId);
 
-    function renderContent() {
-        if (isPending) {
-            return <LoadingState />;
-        }
-        if (error) {
-            return <ErrorState error={error} onRetry={() => refetch()} />;
-        }
-        return room ? (
-            <MemberList room={room} />
-        ) : (
-            <EmptyState icon="account-off-outline" tone="neutral" title="You’re no longer a member" />
-        );
-    }
-
-    return <Screen header={<Header title="Members" />}>{renderContent()}</Screen>;
+    return (
+        <Screen header={<Header title="Members" />}>
+            <QueryResult query={query}>
+                {room =>
+                    room ? (
+                        <MemberList room={room} />
+                    ) : (
+                        <EmptyState icon="account-off-outline" tone="neutral" title="You’re no longer a member" />
+                    )
+                }
+            </QueryResult>
+        </Screen>
+    );
 }
 
 const styles = StyleSheet.create({

@@ -10,11 +10,12 @@ import ListSection from '~/components/ListSection';
 import LoadingState from '~/components/LoadingState';
 import ProfileHeader from '~/components/ProfileHeader';
 import Screen from '~/components/Screen';
-import { showErrorToast } from '~/components/toast';
 import { formatCount, getConversationName } from '~/global/formatting';
 import { SPACING } from '~/global/theme';
+import MissingConversation from '~/pages/conversation/MissingConversation';
+import MuteRow from '~/pages/conversation/MuteRow';
 import TimerRow from '~/pages/conversation/TimerRow';
-import { DELETE_CHAT_DIALOG } from '~/pages/deleteChatDialog';
+import { DELETE_CHAT_DIALOG } from '~/pages/dialogTexts';
 import SharedMediaRow from '~/pages/media/SharedMediaRow';
 import { useMessenger } from '~/store/hooks';
 import { selectConversation } from '~/store/reducers/conversations';
@@ -46,7 +47,10 @@ export default function RoomSettingsScreen({ navigation, route }) {
     const { data: room, error, refetch } = useRoom(conversationId);
     const header = <Header title="Room settings" />;
 
-    if (!conversation || (!room && !conversation.closedReason)) {
+    if (!conversation) {
+        return <MissingConversation conversationId={conversationId} />;
+    }
+    if (!room && !conversation.closedReason) {
         return (
             <Screen header={header}>
                 {error ? <ErrorState error={error} onRetry={() => refetch()} /> : <LoadingState />}
@@ -84,17 +88,7 @@ export default function RoomSettingsScreen({ navigation, route }) {
             <ListSection title="Chat">
                 <SharedMediaRow conversationId={conversationId} />
                 {isMember && <TimerRow conversationId={conversationId} />}
-                {isMember && (
-                    <ListRow
-                        icon="bell-off-outline"
-                        title="Mute"
-                        description="Turn off notifications"
-                        switchValue={conversation.isMuted}
-                        onSwitchChange={isMuted =>
-                            conversations.update(conversationId, { isMuted }).catch(showErrorToast)
-                        }
-                    />
-                )}
+                {isMember && <MuteRow conversation={conversation} />}
             </ListSection>
             {isMember ? (
                 <DestructiveSection

@@ -1,5 +1,5 @@
-import ErrorState from '~/components/ErrorState';
-import LoadingState from '~/components/LoadingState';
+import ErrorState from './ErrorState';
+import LoadingState from './LoadingState';
 
 /** Shows the loading or error state of a React Query `query`, and otherwise `children(data)`. */
 export default function QueryResult({ query, children }) {
@@ -9,5 +9,5 @@ export default function QueryResult({ query, children }) {
     if (query.isError && !query.isFetching) {
         return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
     }
-    return <LoadingState label="Loading" />;
+    return <LoadingState />;
 }

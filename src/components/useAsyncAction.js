@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { showErrorToast } from '~/components/toast';
+import { showErrorToast } from './toast';
 
 /** Returns `[runAction, isRunning]`. `runAction` never rejects: a failure of `action` is shown as a toast. */
 export function useAsyncAction(action) {
