@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
 import { act, render, screen } from '@testing-library/react-native';
 
 import AppProviders from '~/pages/root/AppProviders';
@@ -10,7 +7,6 @@ import { createServices } from '~/services/createServices';
 import { conversationChanged } from '~/store/reducers/conversations';
 
 import App from '../App';
-import { createNodeMediaStandIns } from '../dev/standIns/media/node';
 import { createFakeClock } from '../dev/testing/fakeClock';
 import { fillFields, pressControl } from '../dev/testing/formActions';
 import { createNodeAdapters } from '../dev/testing/nodeAdapters';
@@ -21,7 +17,6 @@ const MESSAGE_TEXT = 'meet at the old bridge';
 const ABNORMAL_CLOSURE_CODE = 1006;
 const WAIT_OPTIONS = { timeout: 15_000 };
 
-let directory;
 let adapters;
 
 /** The network answers sign-up and nothing else, so everything under test works offline. */
@@ -40,15 +35,11 @@ function createOfflineNetwork() {
 }
 
 beforeEach(() => {
-    directory = mkdtempSync(path.join(os.tmpdir(), 'tacet-app-'));
     adapters = {
         ...createNodeAdapters({ clock: createFakeClock() }),
-        ...createNodeMediaStandIns({ directory }),
         network: createOfflineNetwork(),
     };
 });
-
-afterEach(() => rmSync(directory, { recursive: true, force: true }));
 
 const findText = text => screen.findByText(text, {}, WAIT_OPTIONS);
 const setAppState = state => act(async () => adapters.appState.setState(state));

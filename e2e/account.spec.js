@@ -6,6 +6,7 @@ import {
     getText,
     openSetting,
     PASSWORD,
+    signInAsNewDevice,
     signUp,
     submitSignIn,
     submitSignUp,
@@ -19,12 +20,6 @@ const EMPTY_STATE_TEXT = 'No chats yet — connect with someone';
 async function listRevokedFlags(server) {
     const rows = await server.query('SELECT revoked FROM device_keys ORDER BY created_at');
     return rows.map(row => row.revoked);
-}
-
-async function signInAsNewDevice(device, username) {
-    await submitSignIn(device, username);
-    await getButton(device, 'Continue').click();
-    await finishOnboarding(device);
 }
 
 /** Returns the names of the tables in which some row contains `text`. */

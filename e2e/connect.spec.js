@@ -1,4 +1,14 @@
-import { expect, getButton, getField, getText, scanScreen, submitSignUp, test, unlock } from './support';
+import {
+    expect,
+    getButton,
+    getField,
+    getText,
+    leaveAndReturn,
+    scanScreen,
+    submitSignUp,
+    test,
+    unlock,
+} from './support';
 
 async function shareInvite(device) {
     await getButton(device, 'Connect').click();
@@ -31,7 +41,7 @@ test('acceptance 5: scanning a QR code shows the username and fingerprint, and S
     await expect(scanner.page.getByRole('button', { name: /^river_owl, No messages yet/ })).toBeVisible();
 });
 
-test('an invite link opens the profile after Lock', async ({ openSignedUpDevice }) => {
+test('an invite link that launches the app opens the profile after Lock', async ({ openSignedUpDevice }) => {
     const [inviter, invitee] = await Promise.all([openSignedUpDevice('river_owl'), openSignedUpDevice('marsh_fox')]);
 
     await invitee.launch({ link: await shareInvite(inviter) });
@@ -40,9 +50,20 @@ test('an invite link opens the profile after Lock', async ({ openSignedUpDevice 
     await expect(invitee.page.getByRole('heading', { name: 'river_owl' })).toBeVisible();
 });
 
+test('an invite link that arrives while locked opens the profile after Lock', async ({ openSignedUpDevice }) => {
+    const [inviter, invitee] = await Promise.all([openSignedUpDevice('river_owl'), openSignedUpDevice('marsh_fox')]);
+    await leaveAndReturn(invitee);
+
+    await invitee.openLink(await shareInvite(inviter));
+    await unlock(invitee);
+
+    await expect(invitee.page.getByRole('heading', { name: 'river_owl' })).toBeVisible();
+});
+
 test('an invite link opens the profile after a newcomer signs up', async ({ openSignedUpDevice, openDevice }) => {
     const inviter = await openSignedUpDevice('river_owl');
     const newcomer = await openDevice('marsh_fox', { link: await shareInvite(inviter) });
+    await expect(getText(newcomer, 'river_owl invited you')).toBeVisible();
 
     await submitSignUp(newcomer, 'marsh_fox');
     await getButton(newcomer, 'Not now').click();

@@ -1,13 +1,12 @@
 import {
     expect,
-    finishOnboarding,
     getButton,
     getField,
     getText,
     goBack,
     openChat,
-    PASSWORD,
     sendMessage,
+    signInAsNewDevice,
     startChat,
     test,
 } from './support';
@@ -70,12 +69,7 @@ test('key change: the peer sees one notice with the new fingerprint', async ({
 }) => {
     const [owl] = await openConnectedDevices(openSignedUpDevice);
     const newPhone = await openDevice('new_phone');
-    await getButton(newPhone, 'Sign in').click();
-    await getField(newPhone, 'Username').fill('marsh_fox');
-    await getField(newPhone, 'Password').fill(PASSWORD);
-    await getField(newPhone, 'Password').press('Enter');
-    await getButton(newPhone, 'Continue').click();
-    await finishOnboarding(newPhone);
+    await signInAsNewDevice(newPhone, 'marsh_fox');
 
     for (const text of ['First', 'Second']) {
         await sendMessage(owl, text);

@@ -1,4 +1,4 @@
-import { expect, getField, goBack, openChat, sendMessage, startChat, test, unlock } from './support';
+import { expect, getField, goBack, leaveAndReturn, openChat, sendMessage, startChat, test, unlock } from './support';
 import { getMessage, getStatus, openConnectedDevices } from './support/conversation';
 
 test('acceptance 6: a message sent offline is delivered after reconnecting', async ({ openSignedUpDevice, server }) => {
@@ -44,8 +44,7 @@ test('a draft typed just before the lock is there after unlocking', async ({ ope
     const [owl] = await openConnectedDevices(openSignedUpDevice);
 
     await getField(owl, 'Message').fill('Half a thought');
-    await owl.setAppState('background');
-    await owl.setAppState('active');
+    await leaveAndReturn(owl);
     await unlock(owl);
 
     await expect(getField(owl, 'Message')).toHaveValue('Half a thought');

@@ -1,4 +1,4 @@
-import { expect, getButton, getText, openChat, sendMessage, startChat, test } from './support';
+import { expect, getButton, getText, goBack, openChat, sendMessage, startChat, test } from './support';
 
 const LOCAL_PROTOCOLS = ['blob:', 'data:'];
 
@@ -16,7 +16,7 @@ test('the app contacts no host but its server', async ({ openSignedUpDevice, pre
     await sendMessage(sender, 'Read https://link.invalid/article');
     await openChat(recipient, 'river_owl');
     await expect(getText(recipient, 'link.invalid').first()).toBeVisible();
-    await getButton(recipient, 'Back').last().click();
+    await goBack(recipient);
     await getButton(recipient, 'Connect').click();
     await recipient.page.getByRole('tab', { name: 'Scan QR' }).click();
     await expect(recipient.page.getByTestId('qr-scanner')).toBeVisible();

@@ -1,19 +1,10 @@
-import { randomBytes } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
-
 import { createServices } from '~/services/createServices';
 
-import { createNodeMediaStandIns } from '../standIns/media/node';
+import { createCredentials, TEST_PASSWORD } from './credentials';
 import { createNodeAdapters } from './nodeAdapters';
 import { startTestServer } from './testServer';
 
-export const TEST_PASSWORD = 'violet anchor drum';
-
-export function createCredentials() {
-    return { username: `user_${randomBytes(6).toString('hex')}`, password: TEST_PASSWORD };
-}
+export { createCredentials, TEST_PASSWORD };
 
 /** Makes the server handle the next request to `url`, and the app see a network failure. */
 export function dropNextResponse({ adapters: { network } }, url) {
@@ -35,25 +26,18 @@ export function dropNextResponse({ adapters: { network } }, url) {
 export function setUpTestApps() {
     const runningApps = [];
     let server;
-    let directory;
 
     beforeAll(async () => {
-        directory = mkdtempSync(path.join(os.tmpdir(), 'tacet-apps-'));
         server = await startTestServer();
     });
 
     afterEach(() => Promise.all(runningApps.splice(0).map(app => app.stop())));
 
-    afterAll(async () => {
-        await server.stop();
-        rmSync(directory, { recursive: true, force: true });
-    });
+    afterAll(() => server.stop());
 
     async function startApp({ config, ...options } = {}) {
-        const app = createServices({
-            ...createNodeAdapters({ ...options, config: { defaultServerUrl: server.url, ...config } }),
-            ...createNodeMediaStandIns({ directory: mkdtempSync(path.join(directory, 'device-')) }),
-        });
+        const adapters = createNodeAdapters({ ...options, config: { defaultServerUrl: server.url, ...config } });
+        const app = createServices(adapters);
         runningApps.push(app);
         await app.start();
         return app;

@@ -1,14 +1,13 @@
-import { randomBytes } from 'node:crypto';
-
 import { createApi } from '~/services/api/createApi';
 import { createAttachmentImporter } from '~/services/attachments';
 import { createMessenger } from '~/services/createMessenger';
 import { generateKeyPair } from '~/services/crypto/keyPair';
 
+import { createCredentials, TEST_PASSWORD } from './credentials';
 import { createNodeAdapters } from './nodeAdapters';
 import { waitUntil } from './waitUntil';
 
-export const TEST_PASSWORD = 'correct horse battery';
+export { TEST_PASSWORD };
 
 const SECRET_BYTES = 32;
 
@@ -134,7 +133,7 @@ export async function startTestDevice({ adapters, identity }) {
 /** Signs up a new account on a new device, and resolves once that device is online. */
 export async function createTestDevice({
     serverUrl,
-    username = `user_${randomBytes(6).toString('hex')}`,
+    username = createCredentials().username,
     adapters = createNodeAdapters(),
 }) {
     const createSession = (api, body) => api.createAccount(body);

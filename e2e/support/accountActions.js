@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { getButton, getField, PASSWORD } from './actions';
+import { finishOnboarding, getButton, getField, PASSWORD } from './actions';
 
 /** From Welcome, fills in Sign in and submits it. */
 export async function submitSignIn(device, username, password = PASSWORD) {
@@ -8,6 +8,19 @@ export async function submitSignIn(device, username, password = PASSWORD) {
     await getField(device, 'Username').fill(username);
     await getField(device, 'Password').fill(password);
     await getButton(device, 'Sign in').click();
+}
+
+/** From Welcome to Chats, on a device that has no key for the account. */
+export async function signInAsNewDevice(device, username) {
+    await submitSignIn(device, username);
+    await getButton(device, 'Continue').click();
+    await finishOnboarding(device);
+}
+
+/** Sends the app to the background and reopens it, which locks it. */
+export async function leaveAndReturn(device) {
+    await device.setAppState('background');
+    await device.setAppState('active');
 }
 
 /** From Chats to the screen behind the Settings row whose name contains `name`. */

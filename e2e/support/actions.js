@@ -11,10 +11,13 @@ export function getField({ page }, name) {
     return page.getByRole('textbox', { name, exact: true });
 }
 
-/** Matches only text on the top screen: the stack keeps the screens below it mounted. */
+/** The stack keeps the screens below the top one mounted. */
+export function filterToTopScreen(locator) {
+    return locator.and(locator.page().locator(':not([aria-hidden="true"] *)'));
+}
+
 export function getText({ page }, text) {
-    const onTopScreen = page.locator(':not([aria-hidden="true"] *)');
-    return page.getByText(text).and(onTopScreen).filter({ visible: true });
+    return filterToTopScreen(page.getByText(text)).filter({ visible: true });
 }
 
 export async function waitForChats(device) {

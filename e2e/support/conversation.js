@@ -1,12 +1,12 @@
 // What a user does in an open conversation.
 import { expect } from '@playwright/test';
 
-import { getButton, getText, longPress, openChat, sendMessage, startChat } from './actions';
+import { filterToTopScreen, getButton, getText, longPress, openChat, sendMessage, startChat } from './actions';
+import { getDialogButton } from './rooms';
 
 /** The last timeline row that contains `text`. Rows are recycled, so DOM order is not always display order. */
 export function getMessage({ page }, text) {
-    const onTopScreen = page.locator(':not([aria-hidden="true"] *)');
-    return page.getByTestId('message').and(onTopScreen).filter({ hasText: text }).last();
+    return filterToTopScreen(page.getByTestId('message')).filter({ hasText: text }).last();
 }
 
 /** `status` is "Sending", "Sent", "Delivered" or "Failed". */
@@ -25,8 +25,8 @@ export async function chooseMessageAction(device, text, actionName) {
     await getButton(device, actionName).click();
 }
 
-export async function confirmDialog({ page }, label) {
-    await page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
+export async function confirmDialog(device, label) {
+    await getDialogButton(device, label).click();
 }
 
 export async function swipeMessage(device, text) {
