@@ -120,6 +120,17 @@ test('a device removed in Settings is signed out', async ({ openDevice, openSign
     await expect(getText(otherDevice, /this device was removed/i)).toBeVisible();
 });
 
+test('a screen that failed offline loads when the connection returns', async ({ openSignedUpDevice }) => {
+    const device = await openSignedUpDevice('river_owl');
+    await device.setOnline(false);
+    await openSetting(device, 'Devices');
+    await expect(getButton(device, 'Retry')).toBeVisible();
+
+    await device.setOnline(true);
+
+    await expect(getText(device, 'No other devices')).toBeVisible();
+});
+
 test('a changed password unlocks after a restart', async ({ openSignedUpDevice }) => {
     const newPassword = 'copper lantern field 12';
     const device = await openSignedUpDevice('river_owl');

@@ -1,4 +1,15 @@
-import { expect, getButton, getField, getText, goBack, scanScreen, sendMessage, test } from './support';
+import {
+    expect,
+    getButton,
+    getField,
+    getText,
+    goBack,
+    leaveAndReturn,
+    scanScreen,
+    sendMessage,
+    unlock,
+} from './support';
+import { startChatWithPeer, test } from './support/peers';
 import {
     applyMemberAction,
     askToJoin,
@@ -54,6 +65,30 @@ test('acceptance 10: a wrong code phrase is refused, and no request reaches the 
     expect(await server.query('SELECT id FROM join_requests')).toEqual([]);
     await openRoomSettings(admin);
     await expect(getText(admin, 'marsh_fox')).toBeHidden();
+});
+
+test('a room invite in a message opens the join form', async ({ openSignedUpDevice, openPeer }) => {
+    const [device, admin] = await Promise.all([openSignedUpDevice('river_owl'), openPeer('marsh_fox')]);
+    const conversationId = await startChatWithPeer(device, admin);
+    const roomId = await admin.messenger.rooms.create(ROOM);
+    await admin.sendText(conversationId, `Join us: ${admin.messenger.rooms.getInvite(roomId).inviteLink}!`);
+
+    await device.page.getByRole('link').click();
+
+    await expect(getField(device, 'Room ID')).toHaveValue(roomId);
+});
+
+test('a pasted room ID is still there after a lock', async ({ openSignedUpDevice, openPeer }) => {
+    const [device, admin] = await Promise.all([openSignedUpDevice('river_owl'), openPeer('marsh_fox')]);
+    const roomId = await admin.messenger.rooms.create(ROOM);
+    await openJoinRoom(device);
+    await getField(device, 'Room ID').fill(roomId);
+    await expect(getField(device, 'Code phrase')).toBeVisible();
+
+    await leaveAndReturn(device);
+    await unlock(device);
+
+    await expect(getField(device, 'Room ID')).toHaveValue(roomId);
 });
 
 test('a three-person room goes through promotion and removal', async ({ openSignedUpDevice }) => {

@@ -1,7 +1,6 @@
 // `npm run dev`: starts the server and Metro, and stops both when either exits or on Ctrl-C.
 import { once } from 'node:events';
 import path from 'node:path';
-import { parseArgs } from 'node:util';
 
 import { PROJECT_DIRECTORY } from '../paths';
 import { publishTestLogins } from '../seed/publishTestLogins';
@@ -10,19 +9,9 @@ import { startServerProcess } from '../server/serverProcess';
 import { checkPortIsFree, prepareDatabase, SetupError } from './checks';
 import { formatInstructions } from './instructions';
 import { startMetro } from './metro';
+import { parseOptions } from './options';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
-
-function parseOptions() {
-    const { values } = parseArgs({
-        options: {
-            lan: { type: 'boolean', default: false },
-            'server-port': { type: 'string', default: '8470' },
-            'metro-port': { type: 'string', default: '8081' },
-        },
-    });
-    return { isOnLan: values.lan, serverPort: Number(values['server-port']), metroPort: Number(values['metro-port']) };
-}
 
 function startServer({ databaseUrl, serverPort, metroPort, isOnLan }) {
     return startServerProcess({
@@ -37,7 +26,7 @@ function startServer({ databaseUrl, serverPort, metroPort, isOnLan }) {
 }
 
 async function runDevelopmentProcesses() {
-    const options = parseOptions();
+    const options = parseOptions(process.argv.slice(2));
     const databaseUrl = getDatabaseUrl();
     const serverUrl = `http://127.0.0.1:${options.serverPort}`;
     await checkPortIsFree({ port: options.serverPort, optionName: 'server-port' });

@@ -22,7 +22,10 @@ export function formatInstructions({ serverUrl, previewUrl, ...phoneOptions }) {
     const formatSection = (title, lines) => [title, ...lines.map(line => `  ${line}`)].join('\n');
     const sections = [
         `Tacet is running. The server is at ${serverUrl}.`,
-        formatSection('Browser preview (each ?device=NAME is a separate device):', [`${previewUrl}?device=first`]),
+        formatSection('Browser preview (each ?device=NAME is a separate device):', [
+            `${previewUrl}?device=first`,
+            'The page stays blank until Metro has built its first bundle, which can take a minute.',
+        ]),
         formatSection(
             `Test logins with some history (password: ${TEST_LOGIN_PASSWORD}):`,
             TEST_LOGIN_USERNAMES.map(username => `${previewUrl}?device=${username}`),

@@ -11,6 +11,17 @@ function subscribeToConnection({ connection, events }, { dispatch }) {
     return () => events.off('connectionChanged', publishState);
 }
 
+/** Replaces a "Can’t reach the server" error with its data when the connection returns. */
+function refetchFailedQueriesOnReconnect({ events }, queryClient) {
+    function handleConnectionChange(connectionState) {
+        if (connectionState === 'online') {
+            queryClient.refetchQueries({ type: 'active', predicate: query => query.state.status === 'error' });
+        }
+    }
+    events.on('connectionChanged', handleConnectionChange);
+    return () => events.off('connectionChanged', handleConnectionChange);
+}
+
 const MESSENGER_SUBSCRIPTIONS = [
     subscribeToConnection,
     subscribeToConversations,
@@ -27,7 +38,10 @@ export function connectStore({ services, store, queryClient }) {
     let unsubscribers = [];
 
     function subscribeToMessenger(messenger) {
-        unsubscribers = MESSENGER_SUBSCRIPTIONS.map(subscribe => subscribe(messenger, store));
+        unsubscribers = [
+            ...MESSENGER_SUBSCRIPTIONS.map(subscribe => subscribe(messenger, store)),
+            refetchFailedQueriesOnReconnect(messenger, queryClient),
+        ];
     }
 
     function unsubscribeFromMessenger() {

@@ -1,12 +1,13 @@
-import { formatDate } from '~/global/formatting';
+import { formatDate, formatTime } from '~/global/formatting';
 
 import Fingerprint from '../Fingerprint';
 import ListRow from '../ListRow';
 
-/** The server stores no device names, so a device is known by its date and its fingerprint. */
+/** The server stores no device names, so a device is known by when it was added and by its fingerprint. */
 export default function DeviceRow({ device, ...rowProps }) {
+    const title = `Added ${formatDate(device.createdAt)}, ${formatTime(device.createdAt)}`;
     return (
-        <ListRow icon="cellphone" title={`Added ${formatDate(device.createdAt)}`} {...rowProps}>
+        <ListRow icon="cellphone" title={title} {...rowProps}>
             <Fingerprint value={device.fingerprint} color="textSecondary" isCompact />
         </ListRow>
     );

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { formatRoomInvite, formatUserInvite, parseInviteCode } from '../inviteCodes';
+import { findInviteCodes, formatRoomInvite, formatUserInvite, parseInviteCode } from '../inviteCodes';
 
 const PROPERTY_OPTIONS = { seed: 18004 };
 
@@ -65,4 +65,14 @@ test.each([
     ['a broken percent escape', `${formatUserInvite(USER)}%`],
 ])('refuses %s', (_description, text) => {
     expect(parseInviteCode(text)).toBeNull();
+});
+
+test('finds an invite in a sentence, without the punctuation around it', () => {
+    const code = formatUserInvite(USER);
+
+    expect(findInviteCodes(`Add me (${code}).`)).toEqual([{ code, kind: 'user', start: 8, end: 8 + code.length }]);
+});
+
+test('finds no invite in a truncated link', () => {
+    expect(findInviteCodes('Add me: tacet://user/river_owl?fingerprint=0123')).toEqual([]);
 });

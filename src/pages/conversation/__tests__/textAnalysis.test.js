@@ -1,3 +1,6 @@
+import { formatRoomInvite, formatUserInvite } from '~/global/inviteCodes';
+
+import { FINGERPRINT, ROOM_ID } from '../../../../dev/testing/screenData';
 import { getLinkDestination, isRightToLeft, isShortEmojiText, splitLinks } from '../bubble/textAnalysis';
 
 describe('isShortEmojiText', () => {
@@ -29,6 +32,22 @@ describe('splitLinks', () => {
             { text: 'example.org/map', url: 'https://example.org/map' },
             { text: ', then call', url: null },
         ]);
+    });
+
+    test('separates a room invite as one link', () => {
+        const code = formatRoomInvite({ serverUrl: 'https://chat.example.org', roomId: ROOM_ID });
+
+        expect(splitLinks(`Join: ${code}`)).toEqual([
+            { text: 'Join: ', url: null },
+            { text: code, url: code },
+        ]);
+    });
+
+    test('leaves a user invite as text, including its server address', () => {
+        const user = { serverUrl: 'https://chat.example.org', username: 'river_owl', fingerprint: FINGERPRINT };
+        const text = formatUserInvite(user);
+
+        expect(splitLinks(text)).toEqual([{ text, url: null }]);
     });
 
     test.each(['file:///etc/passwd', 'javascript:alert(1)', 'ftp://example.org'])('leaves %s as text', text => {

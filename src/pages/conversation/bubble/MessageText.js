@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 
 import AppText from '~/components/AppText';
+import { parseInviteCode } from '~/global/inviteCodes';
 
 import { useConversationContext } from '../ConversationContext';
 import { getBubbleColors } from './bubbleStyle';
@@ -9,10 +11,19 @@ import { isRightToLeft, splitLinks } from './textAnalysis';
 import TextWithFooter from './TextWithFooter';
 
 export default function MessageText({ message, onOpenMenu }) {
+    const navigation = useNavigation();
     const { isRequest, openOverlay } = useConversationContext();
     const bubbleColors = getBubbleColors(message.isOutgoing);
     const { text } = message.content;
     const segments = useMemo(() => (isRequest ? [{ text, url: null }] : splitLinks(text)), [isRequest, text]);
+
+    function openLink(url) {
+        if (parseInviteCode(url)) {
+            navigation.navigate('Profile', { code: url });
+        } else {
+            openOverlay({ type: 'link', url });
+        }
+    }
 
     return (
         <TextWithFooter
@@ -28,7 +39,7 @@ export default function MessageText({ message, onOpenMenu }) {
                         role="link"
                         color={bubbleColors.link}
                         style={styles.link}
-                        onPress={() => openOverlay({ type: 'link', url: segment.url })}
+                        onPress={() => openLink(segment.url)}
                         onLongPress={onOpenMenu}
                     >
                         {segment.text}

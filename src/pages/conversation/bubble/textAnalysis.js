@@ -2,6 +2,8 @@ import { find as findLinks } from 'linkifyjs';
 import { isEmojiPresentation, isExtendedPictographic } from 'unicode-segmenter/emoji';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { findInviteCodes } from '~/global/inviteCodes';
+
 const MAX_LARGE_EMOJI_COUNT = 3;
 const MAX_LARGE_EMOJI_TEXT_LENGTH = 64;
 const EMOJI_VARIATION_SELECTOR = '\uFE0F';
@@ -38,14 +40,27 @@ export function isRightToLeft(text) {
     return RIGHT_TO_LEFT_PATTERN.test(LETTER_PATTERN.exec(text)?.[0] ?? '');
 }
 
-/** Splits `text` into `{text, url}` segments. `url` is null except for http and https addresses. */
-export function splitLinks(text) {
-    const links = findLinks(text, 'url', { defaultProtocol: 'https' }).filter(link =>
-        WEB_ADDRESS_PATTERN.test(link.href),
+/**
+ * A user invite is never a link: opening it marks a key as verified, which a message from an unverified key must
+ * not be able to prompt.
+ */
+function findOpenableLinks(text) {
+    const invites = findInviteCodes(text);
+    const overlapsInvite = link => invites.some(({ start, end }) => link.start < end && start < link.end);
+    const webLinks = findLinks(text, 'url', { defaultProtocol: 'https' }).filter(
+        link => WEB_ADDRESS_PATTERN.test(link.href) && !overlapsInvite(link),
     );
+    const roomLinks = invites
+        .filter(invite => invite.kind === 'room')
+        .map(({ code, start, end }) => ({ value: code, href: code, start, end }));
+    return [...webLinks, ...roomLinks].sort((first, second) => first.start - second.start);
+}
+
+/** Splits `text` into `{text, url}` segments. `url` is null except for http and https addresses and room invites. */
+export function splitLinks(text) {
     const segments = [];
     let offset = 0;
-    for (const link of links) {
+    for (const link of findOpenableLinks(text)) {
         segments.push({ text: text.slice(offset, link.start), url: null }, { text: link.value, url: link.href });
         offset = link.end;
     }

@@ -1,26 +1,20 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
-import { showErrorToast } from '~/components/toast';
-import { useMessenger, useMessengerEvent } from '~/store/hooks';
+import { useMessenger } from '~/store/hooks';
 
-/** The stored contact for `accountId`, kept current. Null while it loads, and when `accountId` is null. */
+import { useStoredContact } from './useStoredContact';
+
+/** As `useStoredContact`, and also asks the server for new keys and for a deleted account. */
 export function useContact(accountId) {
     const { contacts } = useMessenger();
-    const [contact, setContact] = useState(null);
+    const contact = useStoredContact(accountId);
 
     useEffect(() => {
         if (accountId) {
-            contacts.get(accountId).then(setContact, showErrorToast);
-            // Finds new keys and deleted accounts. Offline the stored contact stands, and sending checks again.
+            // Offline the stored contact stands, and sending checks again.
             contacts.refresh(accountId).catch(() => {});
         }
     }, [contacts, accountId]);
 
-    useMessengerEvent('contactChanged', changedContact => {
-        if (changedContact.accountId === accountId) {
-            setContact(changedContact);
-        }
-    });
-
-    return contact?.accountId === accountId ? contact : null;
+    return contact;
 }

@@ -12,7 +12,10 @@ import {
 } from '../../../../dev/testing/screenData';
 import ChatsScreen from '../chats/ChatsScreen';
 
-async function renderChats(conversations, { preloadedState, deviceAlerts = [], ownRequests = [] } = {}) {
+async function renderChats(
+    conversations,
+    { preloadedState, deviceAlerts = [], ownRequests = [], isBlocked = false } = {},
+) {
     const result = renderScreen(ChatsScreen, {
         preloadedState: { ...createConversationsState(conversations), ...preloadedState },
         messenger: {
@@ -23,6 +26,7 @@ async function renderChats(conversations, { preloadedState, deviceAlerts = [], o
                 loadAll: async () => [],
             },
             contacts: {
+                get: async accountId => ({ accountId, isBlocked }),
                 getNewDeviceAlerts: async () => deviceAlerts,
                 acceptRequest: jest.fn(async () => {}),
                 block: jest.fn(async () => {}),
@@ -144,6 +148,13 @@ test('Block blocks the sender of a message request after the confirmation', asyn
     await pressButton('Block');
 
     expect(messenger.contacts.block).toHaveBeenCalledWith('account-stranger');
+});
+
+test('a request from a blocked sender offers no Accept', async () => {
+    await renderChats([createDirectConversation('stranger', { isRequest: true })], { isBlocked: true });
+
+    expect(await screen.findByText('Blocked')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
 });
 
 test('a new sign-in shows an alert that leads to Devices', async () => {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { AppError } from '~/global/errors';
+import { formatUserInvite } from '~/global/inviteCodes';
 
 import { createNodeAdapters } from '../../../../dev/testing/nodeAdapters';
 import { renderScreen, TEST_IDENTITY } from '../../../../dev/testing/renderScreen';
@@ -80,6 +81,15 @@ test('an exact username offers Start chat', async () => {
     await searchFor('marsh_fox');
 
     expect(await screen.findByRole('button', { name: 'Start chat' })).toBeOnTheScreen();
+});
+
+test('an invite pasted into Search opens its profile', async () => {
+    const code = formatUserInvite({ ...TEST_IDENTITY, username: 'marsh_fox', fingerprint: FINGERPRINT });
+    const { navigationActions } = renderConnect('search');
+
+    await searchFor(`Add me: ${code} `);
+
+    expect(navigationActions).toMatchObject([{ name: 'Profile', params: { code } }]);
 });
 
 test('an unknown username shows No user found', async () => {

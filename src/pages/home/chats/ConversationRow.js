@@ -10,6 +10,7 @@ import Tag from '~/components/Tag';
 import Touchable from '~/components/Touchable';
 import { formatCount, formatListTime, getConversationName } from '~/global/formatting';
 import { SPACING } from '~/global/theme';
+import { useStoredContact } from '~/pages/conversation/hooks/useStoredContact';
 import { selectConversation } from '~/store/reducers/conversations';
 
 import { getConversationPreview } from './conversationPreview';
@@ -30,11 +31,11 @@ function getJoinRequestCount({ room, closedReason }) {
     return closedReason ? 0 : (room?.pendingRequestCount ?? 0);
 }
 
-function getAccessibleName(conversation, preview, time) {
+function getAccessibleName({ conversation, preview, time, isBlocked }) {
     const joinRequestCount = getJoinRequestCount(conversation);
     return [
         getConversationName(conversation),
-        conversation.isRequest && 'message request',
+        conversation.isRequest && (isBlocked ? 'blocked' : 'message request'),
         conversation.unreadCount > 0 && `${conversation.unreadCount} unread`,
         joinRequestCount > 0 && formatCount(joinRequestCount, 'join request'),
         [preview.prefix, preview.text].filter(Boolean).join(' '),
@@ -50,6 +51,7 @@ function getAccessibleName(conversation, preview, time) {
 /** `onPress` and `onLongPress` receive the conversation ID, so that a list can pass the same functions to every row. */
 function ConversationRow({ conversationId, now, onPress, onLongPress, onOpenMenu }) {
     const conversation = useSelector(state => selectConversation(state, conversationId));
+    const requester = useStoredContact(conversation?.isRequest ? conversation.peerAccountId : null);
     // FlashList can render a row once more after its conversation has been removed.
     if (!conversation) {
         return null;
@@ -59,11 +61,12 @@ function ConversationRow({ conversationId, now, onPress, onLongPress, onOpenMenu
     const time = formatListTime(conversation.lastMessageAt, now);
     const joinRequestCount = getJoinRequestCount(conversation);
     const isUnread = unreadCount > 0;
+    const isBlocked = Boolean(requester?.isBlocked);
 
     return (
         <View>
             <Touchable
-                aria-label={getAccessibleName(conversation, preview, time)}
+                aria-label={getAccessibleName({ conversation, preview, time, isBlocked })}
                 onPress={() => onPress(id)}
                 onLongPress={() => onLongPress(id)}
                 style={styles.row}
@@ -109,14 +112,14 @@ function ConversationRow({ conversationId, now, onPress, onLongPress, onOpenMenu
                                 {preview.text}
                             </AppText>
                         </View>
-                        {isRequest && <Tag label="Request" />}
+                        {isRequest && <Tag label={isBlocked ? 'Blocked' : 'Request'} />}
                         {joinRequestCount > 0 && <Tag icon="account-plus-outline" label={joinRequestCount} />}
                         {isPinned && <AppIcon name="pin" size={16} color="textSecondary" style={styles.pin} />}
                         {isUnread && <CountBadge count={unreadCount} isMuted={isMuted} />}
                     </View>
                 </View>
             </Touchable>
-            {isRequest && (
+            {isRequest && !isBlocked && (
                 <MessageRequestActions conversationId={id} onOpenMenu={onOpenMenu} style={styles.requestActions} />
             )}
         </View>

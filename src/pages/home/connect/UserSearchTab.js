@@ -1,4 +1,5 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { Formik } from 'formik';
 
@@ -10,6 +11,7 @@ import Fingerprint from '~/components/Fingerprint';
 import FormField from '~/components/FormField';
 import ListRow from '~/components/ListRow';
 import ListSection from '~/components/ListSection';
+import { findInviteCodes } from '~/global/inviteCodes';
 import { SPACING } from '~/global/theme';
 import { normalizeUsername, validateUsername } from '~/global/validation';
 import { useMessenger } from '~/store/hooks';
@@ -41,12 +43,19 @@ function UserMatch({ contact }) {
     );
 }
 
-/** Looks a username up only on submit, so that the server never receives partly typed names. */
+/**
+ * Looks a username up only on submit, so that the server never receives partly typed names. The field also takes a
+ * pasted invite, because many apps show a `tacet://` link as plain text.
+ */
 export default function UserSearchTab() {
+    const navigation = useNavigation();
     const { contacts, identity } = useMessenger();
     const lookup = useMutation({ mutationFn: username => contacts.findByUsername(username) });
 
     function validateValues({ username }) {
+        if (findInviteCodes(username).length > 0) {
+            return {};
+        }
         const isOwn = normalizeUsername(username) === identity.username;
         const error = isOwn ? 'That’s your own username' : validateUsername(username);
         return error ? { username: error } : {};
@@ -54,7 +63,12 @@ export default function UserSearchTab() {
 
     function submitSearch({ username }) {
         Keyboard.dismiss();
-        lookup.mutate(username);
+        const [invite] = findInviteCodes(username);
+        if (invite) {
+            navigation.navigate('Profile', { code: invite.code });
+        } else {
+            lookup.mutate(username);
+        }
     }
 
     function renderResult(submitForm) {
@@ -88,7 +102,7 @@ export default function UserSearchTab() {
                     <FormField
                         name="username"
                         label="Username"
-                        hint="Only an exact username is found."
+                        hint="Type an exact username, or paste an invite."
                         autoFocus
                         autoCapitalize="none"
                         autoCorrect={false}

@@ -7,7 +7,7 @@ import Banner from '~/components/Banner';
 import FormField from '~/components/FormField';
 import FormScreen from '~/components/FormScreen';
 import { FONTS } from '~/global/theme';
-import { validateRoomId } from '~/global/validation';
+import { parseRoomId, validateRoomId } from '~/global/validation';
 
 import CodePhraseField from '../CodePhraseField';
 import { useJoinRoom } from './useJoinRoom';
@@ -17,9 +17,14 @@ function validateValues({ roomId }) {
     return error ? { roomId: error } : {};
 }
 
-export default function JoinRoomForm({ initialRoomId = '', onRequested }) {
+export default function JoinRoomForm({ initialRoomId = '', onRoomIdChange, onRequested }) {
     const navigation = useNavigation();
     const join = useJoinRoom({ initialRoomId, onRequested });
+
+    function changeRoomId(text) {
+        join.changeRoomId(text);
+        onRoomIdChange(parseRoomId(text) ?? '');
+    }
 
     function renderForm({ isSubmitting, submitForm }) {
         const footer = (
@@ -44,7 +49,7 @@ export default function JoinRoomForm({ initialRoomId = '', onRequested }) {
                     autoCorrect={false}
                     autoComplete="off"
                     returnKeyType="go"
-                    onChangeText={join.changeRoomId}
+                    onChangeText={changeRoomId}
                     onSubmitEditing={submitForm}
                     style={styles.roomId}
                 />

@@ -62,6 +62,12 @@ export default function JoinRoomScreen({ navigation, route }) {
         );
     }
     return (
-        <JoinRoomForm key={roomId} initialRoomId={roomId} onRequested={id => navigation.setParams({ roomId: id })} />
+        <JoinRoomForm
+            key={roomId}
+            initialRoomId={roomId ?? route.params?.enteredRoomId}
+            // Route params outlast a lock, which follows when the user leaves to look up the code phrase.
+            onRoomIdChange={enteredRoomId => navigation.setParams({ enteredRoomId })}
+            onRequested={id => navigation.setParams({ roomId: id })}
+        />
     );
 }
