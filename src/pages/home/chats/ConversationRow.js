@@ -112,7 +112,7 @@ function ConversationRow({ conversationId, now, onPress, onLongPress, onOpenMenu
                                 {preview.text}
                             </AppText>
                         </View>
-                        {isRequest && <Tag label={isBlocked ? 'Blocked' : 'Request'} />}
+                        {isRequest && (isBlocked ? <Tag label="Blocked" tone="neutral" /> : <Tag label="Request" />)}
                         {joinRequestCount > 0 && <Tag icon="account-plus-outline" label={joinRequestCount} />}
                         {isPinned && <AppIcon name="pin" size={16} color="textSecondary" style={styles.pin} />}
                         {isUnread && <CountBadge count={unreadCount} isMuted={isMuted} />}
