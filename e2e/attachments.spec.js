@@ -63,6 +63,9 @@ test('a photo, a video and a PDF reach another device', async ({ openSignedUpDev
         await getButton(recipient, 'Open video').click();
         const video = recipient.page.locator('video');
         await expect.poll(() => video.evaluate(element => element.currentTime)).toBeGreaterThan(0.5);
+        await expect(getButton(recipient, 'Play video')).toBeVisible();
+        await recipient.page.getByRole('slider', { name: 'Playback position' }).click();
+        await expect.poll(() => video.evaluate(element => element.currentTime)).toBeCloseTo(1.5, 0);
         expect(await describePicture(video)).toEqual({ width: 360, height: 640, isSkyOnTop: true });
         expect(findMetadataMarkers((await exportFile(recipient, 'Save')).bytes)).toEqual([]);
         await goBack(recipient);

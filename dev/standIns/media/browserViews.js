@@ -5,10 +5,31 @@ import { startStreamRecording, stopStream } from './browserRecording';
 
 const FILL_STYLE = { position: 'absolute', width: '100%', height: '100%' };
 
-export function BrowserVideoPlayer({ uri, label, onError, style }) {
+export function BrowserVideoPlayer({ ref, uri, label, isPaused, onLoad, onProgress, onEnd, onError, style }) {
+    const videoRef = useRef(null);
+    useImperativeHandle(ref, () => ({ seekTo: positionMs => (videoRef.current.currentTime = positionMs / 1000) }));
+
+    useEffect(() => {
+        if (isPaused) {
+            videoRef.current.pause();
+        } else {
+            // It rejects when a pause interrupts it, and when decoding fails, which `onError` reports.
+            videoRef.current.play().catch(() => {});
+        }
+    }, [isPaused]);
+
     return (
         <View style={style}>
-            <video src={uri} aria-label={label} controls autoPlay onError={onError} style={FILL_STYLE} />
+            <video
+                ref={videoRef}
+                src={uri}
+                aria-label={label}
+                onDurationChange={({ target }) => Number.isFinite(target.duration) && onLoad(target.duration * 1000)}
+                onTimeUpdate={({ target }) => onProgress(target.currentTime * 1000)}
+                onEnded={onEnd}
+                onError={onError}
+                style={FILL_STYLE}
+            />
         </View>
     );
 }

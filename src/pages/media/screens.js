@@ -1,6 +1,6 @@
 import CameraScreen from './camera/CameraScreen';
+import SharedMediaScreen from './gallery/SharedMediaScreen';
 import AttachmentPreviewScreen from './preview/AttachmentPreviewScreen';
-import SharedMediaScreen from './shared/SharedMediaScreen';
 import MediaViewerScreen from './viewer/MediaViewerScreen';
 
 // The swipe-back gesture would compete with paging and with panning a zoomed photo.

@@ -60,9 +60,18 @@ test('a video plays neither in the background nor on another screen', () => {
 
     expect(Video.mock.lastCall[0]).toMatchObject({
         source: { uri: 'file:///video.mp4' },
-        controls: true,
+        controls: false,
         playInBackground: false,
         allowsExternalPlayback: false,
         showNotificationControls: false,
     });
+});
+
+test('video times are reported in milliseconds', () => {
+    const onProgress = jest.fn();
+    render(<VideoPlayer uri="file:///video.mp4" onProgress={onProgress} />);
+
+    Video.mock.lastCall[0].onProgress({ currentTime: 1.5 });
+
+    expect(onProgress).toHaveBeenCalledWith(1500);
 });

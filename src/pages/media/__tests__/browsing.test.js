@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import SharedMediaScreen from '../shared/SharedMediaScreen';
+import SharedMediaScreen from '../gallery/SharedMediaScreen';
 import MediaViewerScreen from '../viewer/MediaViewerScreen';
 import { createAttachmentMessage, renderMedia } from './renderMedia';
 

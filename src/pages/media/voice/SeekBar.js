@@ -1,51 +1,15 @@
-import { useRef, useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-
-import { formatDuration } from '~/global/formatting';
-import { MIN_TOUCH_SIZE } from '~/global/theme';
 import { resampleWaveform } from '~/services/attachments/voiceRecording';
 
+import SeekArea from '../common/SeekArea';
 import Waveform, { BAR_PITCH } from './Waveform';
 
-const HEIGHT = 28;
-const HIT_SLOP = { top: (MIN_TOUCH_SIZE - HEIGHT) / 2, bottom: (MIN_TOUCH_SIZE - HEIGHT) / 2 };
-const SEEK_STEP_MS = 5000;
-const SEEK_STEPS_MS = { increment: SEEK_STEP_MS, decrement: -SEEK_STEP_MS };
-const ACCESSIBILITY_ACTIONS = Object.keys(SEEK_STEPS_MS).map(name => ({ name }));
+/** A voice message's waveform as a slider. */
+export default function SeekBar({ content, palette, ...seekAreaProps }) {
+    function renderTrack({ width, playedFraction }) {
+        const waveform = content.waveform?.length ? content.waveform : [0];
+        const levels = resampleWaveform(waveform, Math.floor(width / BAR_PITCH));
+        return <Waveform levels={levels} playedFraction={playedFraction} palette={palette} />;
+    }
 
-/** A voice message's waveform. A tap seeks to that position; a drag is left to swipe-to-reply and scrolling. */
-export default function SeekBar({ content, player, palette, isDisabled, onLongPress, style }) {
-    const [width, setWidth] = useState(0);
-    const pressedX = useRef(0);
-    const durationMs = content.duration_ms ?? 0;
-    const levels = resampleWaveform(content.waveform?.length ? content.waveform : [0], Math.floor(width / BAR_PITCH));
-    const seekTo = positionMs => player.seekTo(Math.max(0, Math.min(durationMs, positionMs)));
-
-    return (
-        <Pressable
-            role="slider"
-            aria-label="Playback position"
-            aria-valuemin={0}
-            aria-valuemax={Math.round(durationMs / 1000)}
-            aria-valuenow={Math.round(Math.min(player.positionMs, durationMs) / 1000)}
-            aria-valuetext={`${formatDuration(player.positionMs / 1000)} of ${formatDuration(durationMs / 1000)}`}
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={event => seekTo(player.positionMs + SEEK_STEPS_MS[event.nativeEvent.actionName])}
-            disabled={isDisabled}
-            hitSlop={HIT_SLOP}
-            onLayout={event => setWidth(event.nativeEvent.layout.width)}
-            onPressIn={event => {
-                pressedX.current = event.nativeEvent.locationX ?? 0;
-            }}
-            onPress={() => seekTo((durationMs * pressedX.current) / width)}
-            onLongPress={onLongPress}
-            style={[styles.seekBar, style]}
-        >
-            <Waveform levels={levels} playedFraction={player.positionMs / durationMs} palette={palette} />
-        </Pressable>
-    );
+    return <SeekArea durationMs={content.duration_ms ?? 0} renderTrack={renderTrack} {...seekAreaProps} />;
 }
-
-const styles = StyleSheet.create({
-    seekBar: { justifyContent: 'center', height: HEIGHT },
-});

@@ -1,11 +1,12 @@
 import nacl from 'tweetnacl';
 
+import { createSharedKeyCache } from '~/services/crypto/sharedKeyCache';
+
 import { createNodeAdapters } from '../../../../dev/testing/nodeAdapters';
 import { waitUntil } from '../../../../dev/testing/waitUntil';
 import { createTimeSlicer } from '../../scheduling/timeSlicer';
 import { createRecords } from '../../storage/records';
 import { generateKeyPair } from '../keyPair';
-import { createSharedKeyCache } from '../sharedKeyCache';
 
 function setUp() {
     const adapters = createNodeAdapters();
