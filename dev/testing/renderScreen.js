@@ -1,5 +1,10 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
+import { Animated } from 'react-native';
+import {
+    createNavigatorFactory,
+    NavigationContainer,
+    StackRouter,
+    useNavigationBuilder,
+} from '@react-navigation/native';
 import { notifyManager } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import EventEmitter from 'eventemitter3';
@@ -20,7 +25,22 @@ export const TEST_IDENTITY = {
 // The default, a zero timeout, would deliver results after the `act` that caused them.
 notifyManager.setScheduler(callback => Promise.resolve().then(callback));
 
-const Stack = createStackNavigator();
+// A toast's spring would otherwise update state on timers, after the `act` that showed it.
+Animated.spring = (value, { toValue }) => ({
+    start(onEnd) {
+        value.setValue(toValue);
+        onEnd?.({ finished: true });
+    },
+    stop() {},
+});
+
+/** The stack's routing without its cards, whose opening transition updates state after a test's last `act`. */
+function StaticStackNavigator(props) {
+    const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, props);
+    return <NavigationContent>{descriptors[state.routes[state.index].key].render()}</NavigationContent>;
+}
+
+const Stack = createNavigatorFactory(StaticStackNavigator)();
 
 function createTestServices(services, messenger) {
     const testMessenger = { events: new EventEmitter(), identity: TEST_IDENTITY, ...messenger };
@@ -71,7 +91,7 @@ export function renderScreen(Component, { params, ...options } = {}) {
         navigationActions.push({ type, name: payload?.name, params: payload?.params });
     const result = renderWithProviders(
         <NavigationContainer onUnhandledAction={recordAction}>
-            <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+            <Stack.Navigator>
                 <Stack.Screen name="ScreenUnderTest" component={Component} initialParams={params} />
             </Stack.Navigator>
         </NavigationContainer>,

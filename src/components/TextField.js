@@ -50,6 +50,7 @@ export default function TextField({
             >
                 <TextInput
                     aria-label={label}
+                    aria-disabled={inputProps.editable === false}
                     {...appearanceProps}
                     maxFontSizeMultiplier={MAX_FONT_SCALE}
                     onFocus={handleFocus}

@@ -16,8 +16,8 @@ export function showErrorToast(error) {
 }
 
 /** Shows the in-app banner for a message in another conversation. `avatar` is a React element. */
-export function showMessageToast({ title, text, avatar, onPress }) {
-    Toast.show({ type: 'message', text1: title, text2: text, position: 'top', props: { avatar }, onPress });
+export function showMessageToast({ title, text, avatar, onPress, onHide }) {
+    Toast.show({ type: 'message', text1: title, text2: text, position: 'top', props: { avatar }, onPress, onHide });
 }
 
 export function hideToast() {

@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import ConversationAvatar from '~/components/ConversationAvatar';
-import { showMessageToast } from '~/components/toast';
+import { hideToast, showMessageToast } from '~/components/toast';
 import { describeMessage, getConversationName } from '~/global/formatting';
 import { findPressTarget } from '~/services/notifications/pressTarget';
 import { useMessenger, useMessengerEvent, useServices } from '~/store/hooks';
@@ -68,6 +68,17 @@ function useNotificationClearing(navigationRef, isReady) {
 /** Chats needs no banner: the list itself shows the new message. */
 function useMessageBanners(navigationRef, isReady) {
     const { conversations } = useMessenger();
+    const bannerConversationIdRef = useRef(null);
+
+    useEffect(() => {
+        function hideBannerOfOpenConversation() {
+            const conversationId = getOpenConversationId(navigationRef);
+            if (conversationId && conversationId === bannerConversationIdRef.current) {
+                hideToast();
+            }
+        }
+        return navigationRef.addListener('state', hideBannerOfOpenConversation);
+    }, [navigationRef]);
 
     useMessengerEvent('messageAdded', async message => {
         const isAnnounced = !message.isOutgoing && message.type !== 'notice' && message.type !== 'deleted';
@@ -80,11 +91,13 @@ function useMessageBanners(navigationRef, isReady) {
         const conversation = await conversations.get(message.conversationId);
         if (!conversation.isMuted && navigationRef.isReady()) {
             const senderPrefix = conversation.kind === 'room' ? `${message.senderUsername}: ` : '';
+            bannerConversationIdRef.current = conversation.id;
             showMessageToast({
                 title: getConversationName(conversation),
                 text: senderPrefix + describeMessage(message),
                 avatar: <ConversationAvatar conversation={conversation} size={40} />,
                 onPress: () => openRoute(navigationRef, createConversationRoute(conversation.id)),
+                onHide: () => (bannerConversationIdRef.current = null),
             });
         }
     });

@@ -6,6 +6,9 @@ import { fillFields, pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import SignUpScreen from '../SignUpScreen';
 
+// The debounced lookups then run only inside `findBy`, which wraps them in `act`.
+jest.useFakeTimers();
+
 const PASSWORD = 'violet anchor drum';
 const VALID_FIELDS = { Username: 'river_owl', Password: PASSWORD, 'Repeat password': PASSWORD };
 

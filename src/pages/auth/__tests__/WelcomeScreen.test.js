@@ -8,6 +8,9 @@ import { createNodeAdapters } from '../../../../dev/testing/nodeAdapters';
 import { renderWithProviders } from '../../../../dev/testing/renderScreen';
 import WelcomeNavigator from '../WelcomeNavigator';
 
+// The stack's transitions then run only inside `findBy`, which wraps them in `act`.
+jest.useFakeTimers();
+
 const SERVER_URL = 'https://chat.example.org';
 
 function renderWelcome({ pendingLink, signOutReason = null, ...overrides } = {}) {

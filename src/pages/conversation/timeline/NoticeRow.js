@@ -12,6 +12,7 @@ import SecurityCard, { isSecurityNotice } from './SecurityCard';
 const NOTICE_ICONS = {
     account_deleted: 'account-off-outline',
     timer_changed: 'timer-outline',
+    change_not_sent: 'alert-circle-outline',
     room_created: 'account-group-outline',
     room_joined: 'account-group-outline',
     room_left: 'exit-to-app',

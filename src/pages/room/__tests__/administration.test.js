@@ -14,6 +14,9 @@ import JoinRequestsScreen from '../settings/JoinRequestsScreen';
 import RoomMembersScreen from '../settings/RoomMembersScreen';
 import RoomSettingsScreen from '../settings/RoomSettingsScreen';
 
+// FlashList's deferred layout then runs only inside `findBy`, which wraps it in `act`.
+jest.useFakeTimers();
+
 const createMember = username => ({ accountId: `account-${username}`, username, role: 'member' });
 const createRequest = username => ({
     id: `request-${username}`,
