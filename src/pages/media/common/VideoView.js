@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '~/components/AppText';
 import IconButton from '~/components/IconButton';
-import { useAppTheme } from '~/components/ThemeProvider';
+import { useAppTheme } from '~/components/useAppTheme';
 import { formatDuration } from '~/global/formatting';
 import { RADIUS, SPACING } from '~/global/theme';
 import { useAdapters } from '~/store/hooks';
