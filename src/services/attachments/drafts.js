@@ -105,7 +105,11 @@ export function createDrafts({ adapters, identity, records, conversations, runSy
                 await fileDeletions.add(transaction, item.local.fileId);
             }
             const attachments = storedItems.filter(item => !isRemoved(item));
-            await conversations.patchDraft(transaction, conversationId, { attachments });
+            const hasItems = attachments.length > 0 || listDraftEntries(conversationId).some(entry => !entry.errorCode);
+            await conversations.patchDraft(transaction, conversationId, {
+                attachments,
+                ...(!hasItems && { caption: '' }),
+            });
         });
     }
 

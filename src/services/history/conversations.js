@@ -25,7 +25,7 @@ const INITIAL_FIELDS = {
 const getRecordName = id => `conversation/${id}`;
 
 function isDraftEmpty(draft) {
-    return !draft.text && !draft.replyTo && !draft.attachments?.length;
+    return !draft.text && !draft.replyTo && !draft.attachments?.length && !draft.caption?.trim();
 }
 
 /** Conversation summaries: one record each, with everything that a row of the chat list shows. */

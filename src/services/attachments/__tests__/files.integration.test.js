@@ -138,6 +138,30 @@ describe('the draft', () => {
         expect(await readAttachment(alice, item)).toEqual(file.bytes);
     });
 
+    test('keeps a caption that was typed while its file was being encrypted', async () => {
+        const { alice, chatId } = await createAcceptedChat(fixture);
+        const copy = createDeferred();
+        alice.adapters.pickers.copyDocument = ({ uri }) => copy.promise.then(() => uri);
+        await pickDocuments(alice, chatId, [createRandomFile(10)]);
+
+        await alice.messenger.conversations.updateDraft(chatId, { caption: 'The lease' });
+        copy.resolve();
+        await waitForDraftItems(alice, chatId);
+
+        expect((await alice.messenger.conversations.get(chatId)).draft.caption).toBe('The lease');
+    });
+
+    test('loses its caption with its last file', async () => {
+        const { alice, chatId } = await createAcceptedChat(fixture);
+        const fileIds = await pickDocuments(alice, chatId, [createRandomFile(10)]);
+        await waitForDraftItems(alice, chatId);
+        await alice.messenger.conversations.updateDraft(chatId, { caption: 'The lease' });
+
+        await alice.messenger.attachments.removeFromDraft(chatId, fileIds);
+
+        expect((await alice.messenger.conversations.get(chatId)).draft).toBeNull();
+    });
+
     test('holds a voice recording that the lock stopped', async () => {
         const { alice, chatId } = await createAcceptedChat(fixture);
         let durationMs = 0;
