@@ -1,5 +1,4 @@
-// Stored objects and interactions for the tests of the list, connect and room screens.
-import { act, fireEvent, screen } from '@testing-library/react-native';
+// Stored objects for the tests of the list, connect and room screens.
 
 export const ROOM_ID = '22222222-2222-4222-8222-222222222222';
 
@@ -49,15 +48,4 @@ export function createTextMessage(text, fields) {
 export function createConversationsState(conversations) {
     const byId = Object.fromEntries(conversations.map(conversation => [conversation.id, conversation]));
     return { conversations: { loadStatus: 'ready', byId } };
-}
-
-/** Waits for the button, presses it, and applies the state updates of its handler. */
-export async function pressButton(name) {
-    const button = await screen.findByRole('button', { name });
-    await act(async () => fireEvent.press(button));
-}
-
-export async function fillField(label, text) {
-    const field = await screen.findByLabelText(label);
-    await act(async () => fireEvent.changeText(field, text));
 }

@@ -2,8 +2,8 @@ import { AccessibilityInfo, Platform, processColor } from 'react-native';
 import { screen } from '@testing-library/react-native';
 import { Formik } from 'formik';
 
+import { pressControl } from '../../../dev/testing/formActions';
 import { renderWithProviders } from '../../../dev/testing/renderScreen';
-import { pressButton } from '../../../dev/testing/screenData';
 import Banner from '../Banner';
 import PasswordField from '../PasswordField';
 import TextField from '../TextField';
@@ -36,7 +36,7 @@ test('a revealed password remains a password to the Android keyboard', async () 
         </Formik>,
     );
 
-    await pressButton('Show characters');
+    await pressControl('Show characters');
 
     expect(screen.getByLabelText('Password').props.keyboardType).toBe(isAndroid ? 'visible-password' : 'default');
 });

@@ -1,8 +1,8 @@
 import { BackHandler } from 'react-native';
 import { act, screen } from '@testing-library/react-native';
 
+import { pressControl } from '../../../dev/testing/formActions';
 import { renderWithProviders } from '../../../dev/testing/renderScreen';
-import { pressButton } from '../../../dev/testing/screenData';
 import ActionSheet from '../ActionSheet';
 import AppButton from '../AppButton';
 import ConfirmDialog from '../ConfirmDialog';
@@ -18,7 +18,7 @@ test('a sheet is dismissed before its action runs', async () => {
         />,
     );
 
-    await pressButton('Pin');
+    await pressControl('Pin');
 
     expect(calls).toEqual(['dismiss', 'action']);
 });
@@ -50,7 +50,7 @@ test('a dialog ignores its confirm button while loading', async () => {
         <ConfirmDialog isVisible isLoading title="Delete?" confirmLabel="Delete" onConfirm={onConfirm} />,
     );
 
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     expect(onConfirm).not.toHaveBeenCalled();
 });

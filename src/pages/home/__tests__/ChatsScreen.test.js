@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import {
     createConversationsState,
@@ -7,7 +8,6 @@ import {
     createRoomConversation,
     createTextMessage,
     FINGERPRINT,
-    pressButton,
     ROOM_ID,
 } from '../../../../dev/testing/screenData';
 import ChatsScreen from '../chats/ChatsScreen';
@@ -49,7 +49,7 @@ test('with no conversations, it shows the empty state', async () => {
 test('a row opens its conversation', async () => {
     const { navigationActions } = await renderChats([createDirectConversation('marsh_fox')]);
 
-    await pressButton(/^marsh_fox/);
+    await pressControl(/^marsh_fox/);
 
     expect(navigationActions).toMatchObject([{ name: 'Conversation', params: { conversationId: 'chat-marsh_fox' } }]);
 });
@@ -105,7 +105,7 @@ test.each([
     const { messenger } = await renderChats([createDirectConversation('marsh_fox')]);
 
     fireEvent(getRow(/^marsh_fox/), 'longPress');
-    await pressButton(actionLabel);
+    await pressControl(actionLabel);
 
     expect(messenger.conversations.update).toHaveBeenCalledWith('chat-marsh_fox', expectedPatch);
 });
@@ -114,9 +114,9 @@ test('a chat is deleted only after the confirmation', async () => {
     const { messenger } = await renderChats([createDirectConversation('marsh_fox')]);
 
     fireEvent(getRow(/^marsh_fox/), 'longPress');
-    await pressButton('Delete chat');
+    await pressControl('Delete chat');
     expect(messenger.conversations.remove).not.toHaveBeenCalled();
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     expect(messenger.conversations.remove).toHaveBeenCalledWith('chat-marsh_fox');
 });
@@ -126,8 +126,8 @@ test('a room is not deleted when leaving it fails', async () => {
     messenger.rooms.leave.mockRejectedValue({ code: 'network_unreachable' });
 
     fireEvent(getRow(/^Allotment/), 'longPress');
-    await pressButton('Leave and delete');
-    await pressButton('Leave');
+    await pressControl('Leave and delete');
+    await pressControl('Leave');
 
     expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
     expect(messenger.conversations.remove).not.toHaveBeenCalled();
@@ -136,7 +136,7 @@ test('a room is not deleted when leaving it fails', async () => {
 test('Accept accepts a message request', async () => {
     const { messenger } = await renderChats([createDirectConversation('stranger', { isRequest: true })]);
 
-    await pressButton('Accept');
+    await pressControl('Accept');
 
     expect(messenger.contacts.acceptRequest).toHaveBeenCalledWith('chat-stranger');
 });
@@ -144,8 +144,8 @@ test('Accept accepts a message request', async () => {
 test('Block blocks the sender of a message request after the confirmation', async () => {
     const { messenger } = await renderChats([createDirectConversation('stranger', { isRequest: true })]);
 
-    await pressButton('Block');
-    await pressButton('Block');
+    await pressControl('Block');
+    await pressControl('Block');
 
     expect(messenger.contacts.block).toHaveBeenCalledWith('account-stranger');
 });
@@ -162,7 +162,7 @@ test('a new sign-in shows an alert that leads to Devices', async () => {
         deviceAlerts: [{ id: 'key', fingerprint: FINGERPRINT, createdAt: 0 }],
     });
 
-    await pressButton('Review devices');
+    await pressControl('Review devices');
 
     expect(navigationActions).toMatchObject([{ name: 'Devices' }]);
 });
@@ -182,7 +182,7 @@ test('the header says when the device is offline', async () => {
 test('Retry loads the list again after a failed read', async () => {
     await renderChats([], { preloadedState: { conversations: { loadStatus: 'failed', byId: {} } } });
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('reloaded')).toBeOnTheScreen();
 });

@@ -3,9 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { AppError } from '~/global/errors';
 import { formatUserInvite } from '~/global/inviteCodes';
 
+import { fillFields, pressControl } from '../../../../dev/testing/formActions';
 import { createNodeAdapters } from '../../../../dev/testing/nodeAdapters';
 import { renderScreen, TEST_IDENTITY } from '../../../../dev/testing/renderScreen';
-import { fillField, FINGERPRINT, pressButton } from '../../../../dev/testing/screenData';
+import { FINGERPRINT } from '../../../../dev/testing/screenData';
 import ConnectScreen from '../connect/ConnectScreen';
 
 const OWN_CODE = { code: 'tacet://own', inviteLink: 'tacet://own', username: 'river_owl', fingerprint: FINGERPRINT };
@@ -22,8 +23,8 @@ function renderConnect(tab, { cameraStatus = 'granted', findByUsername } = {}) {
 }
 
 async function searchFor(username) {
-    await fillField('Username', username);
-    await pressButton('Find user');
+    await fillFields({ Username: username });
+    await pressControl('Find user');
 }
 
 test('Show QR shows the fingerprint in groups of 4', async () => {
@@ -35,7 +36,7 @@ test('Show QR shows the fingerprint in groups of 4', async () => {
 test('Share invite passes the link to the share sheet', async () => {
     const { adapters } = renderConnect('show');
 
-    await pressButton('Share invite');
+    await pressControl('Share invite');
 
     expect(adapters.linking.calls).toEqual([{ name: 'shareText', value: OWN_CODE.inviteLink }]);
 });
@@ -43,7 +44,7 @@ test('Share invite passes the link to the share sheet', async () => {
 test('the camera starts after the explanation is accepted', async () => {
     const { adapters } = renderConnect('scan', { cameraStatus: 'undetermined' });
 
-    await pressButton('Allow camera');
+    await pressControl('Allow camera');
 
     expect(adapters.QrScanner).toHaveBeenCalled();
 });
@@ -51,7 +52,7 @@ test('the camera starts after the explanation is accepted', async () => {
 test('a denied camera links to the device settings', async () => {
     const { adapters } = renderConnect('scan', { cameraStatus: 'denied' });
 
-    await pressButton('Open device settings');
+    await pressControl('Open device settings');
 
     expect(adapters.linking.calls).toMatchObject([{ name: 'openSettings' }]);
 });
@@ -70,7 +71,7 @@ test('a partly typed username is not sent to the server', async () => {
     const findByUsername = jest.fn();
     renderConnect('search', { findByUsername });
 
-    await fillField('Username', 'marsh');
+    await fillFields({ Username: 'marsh' });
 
     expect(findByUsername).not.toHaveBeenCalled();
 });
@@ -113,7 +114,7 @@ test('Retry repeats a failed lookup', async () => {
     renderConnect('search', { findByUsername });
     await searchFor('marsh_fox');
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByRole('button', { name: 'Start chat' })).toBeOnTheScreen();
 });

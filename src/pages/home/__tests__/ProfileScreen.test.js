@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { formatUserInvite } from '~/global/inviteCodes';
 
+import { pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen, TEST_IDENTITY } from '../../../../dev/testing/renderScreen';
-import { FINGERPRINT, pressButton, ROOM_ID } from '../../../../dev/testing/screenData';
+import { FINGERPRINT, ROOM_ID } from '../../../../dev/testing/screenData';
 import ProfileScreen from '../connect/ProfileScreen';
 
 const CODE = formatUserInvite({ serverUrl: TEST_IDENTITY.serverUrl, username: 'marsh_fox', fingerprint: FINGERPRINT });
@@ -23,7 +24,7 @@ test('a matching code is shown as verified', async () => {
 test('Start chat opens the conversation', async () => {
     const { navigationActions } = renderProfile({ status: 'verified', contact: CONTACT });
 
-    await pressButton('Start chat');
+    await pressControl('Start chat');
 
     await waitFor(() => expect(navigationActions).toMatchObject([{ type: 'RESET' }]));
 });

@@ -1,14 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeClock } from '../../../../dev/testing/fakeClock';
+import { fillFields, pressControl } from '../../../../dev/testing/formActions';
 import { createNodeAdapters } from '../../../../dev/testing/nodeAdapters';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import {
     createConversationsState,
     createDirectConversation,
     createTextMessage,
-    fillField,
-    pressButton,
 } from '../../../../dev/testing/screenData';
 import { createExcerpt } from '../search/excerpt';
 import SearchScreen from '../search/SearchScreen';
@@ -33,7 +32,7 @@ async function startSearch() {
         messenger: { search: { run } },
         preloadedState: createConversationsState([CONVERSATION]),
     });
-    await fillField('Search chats and messages', 'train');
+    await fillFields({ 'Search chats and messages': 'train' });
     await act(() => clock.advance(DEBOUNCE_MS));
     return { ...result, scan };
 }
@@ -51,7 +50,7 @@ test('a result opens its conversation at the message', async () => {
     const { scan, navigationActions } = await startSearch();
     await scan.report([MESSAGE]);
 
-    await pressButton(/The train is late/);
+    await pressControl(/The train is late/);
 
     expect(navigationActions).toMatchObject([{ params: { conversationId: CONVERSATION.id, messageKey: MESSAGE.key } }]);
 });
@@ -67,7 +66,7 @@ test('a scan with no match ends at No results', async () => {
 test('a changed query aborts the running scan', async () => {
     const { scan } = await startSearch();
 
-    await fillField('Search chats and messages', 'trains');
+    await fillFields({ 'Search chats and messages': 'trains' });
 
     expect(scan.signal.aborted).toBe(true);
 });

@@ -1,12 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { fillFields, pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen, TEST_IDENTITY } from '../../../../dev/testing/renderScreen';
 import {
     createConversationsState,
     createRoomConversation,
-    fillField,
     FINGERPRINT,
-    pressButton,
     ROOM_ID,
 } from '../../../../dev/testing/screenData';
 import CodePhraseScreen from '../settings/CodePhraseScreen';
@@ -56,7 +55,7 @@ describe('Room settings', () => {
     ])('%s decides one request', async (label, expectedStatus) => {
         const { messenger } = renderRoomScreen(RoomSettingsScreen, { requesters: ['juniper', 'tove'] });
 
-        await pressButton(`${label} tove`);
+        await pressControl(`${label} tove`);
 
         expect(messenger.rooms.decide).toHaveBeenCalledWith(ROOM_ID, ['request-tove'], expectedStatus);
     });
@@ -77,10 +76,10 @@ describe('Room settings', () => {
     ])('%s applies to the chosen member after the confirmation', async (label, methodName) => {
         const { messenger } = renderRoomScreen(RoomSettingsScreen);
 
-        await pressButton(/marsh_fox/);
-        await pressButton(label);
+        await pressControl(/marsh_fox/);
+        await pressControl(label);
         expect(messenger.rooms[methodName]).not.toHaveBeenCalled();
-        await pressButton(label);
+        await pressControl(label);
 
         expect(messenger.rooms[methodName]).toHaveBeenCalledWith(ROOM_ID, 'account-marsh_fox');
     });
@@ -88,7 +87,7 @@ describe('Room settings', () => {
     test('Copy ID copies the room ID', async () => {
         const { services } = renderRoomScreen(RoomSettingsScreen);
 
-        await pressButton('Copy ID');
+        await pressControl('Copy ID');
 
         expect(await services.adapters.clipboard.getText()).toBe(ROOM_ID);
     });
@@ -103,7 +102,7 @@ describe('Room settings', () => {
     test('a member cannot remove or promote another', async () => {
         renderRoomScreen(RoomSettingsScreen, { role: 'member' });
 
-        await pressButton(/marsh_fox/);
+        await pressControl(/marsh_fox/);
 
         expect(screen.queryByText(/^(Remove|Make admin)$/)).toBeNull();
     });
@@ -111,7 +110,7 @@ describe('Room settings', () => {
     test('the last admin is told who takes over before leaving', async () => {
         renderRoomScreen(RoomSettingsScreen);
 
-        await pressButton('Leave room');
+        await pressControl('Leave room');
 
         expect(screen.getByText(/longest-standing member becomes admin/)).toBeOnTheScreen();
     });
@@ -139,7 +138,7 @@ describe('Members', () => {
     test('the search field filters by part of a username', async () => {
         renderRoomScreen(RoomMembersScreen, { usernames: LARGE_ROOM_USERNAMES });
 
-        await fillField('Search members', '_998');
+        await fillFields({ 'Search members': '_998' });
 
         expect(screen.getByText(/^user_/)).toHaveTextContent('user_998');
     });
@@ -149,16 +148,16 @@ describe('Join requests', () => {
     test('the selected requests are decided in one call', async () => {
         const { messenger } = renderRoomScreen(JoinRequestsScreen, { requesters: ['juniper', 'oskar', 'tove'] });
 
-        await pressButton('Select all');
+        await pressControl('Select all');
         fireEvent.press(screen.getByRole('checkbox', { name: /oskar/ }));
-        await pressButton('Approve selected');
+        await pressControl('Approve selected');
 
         expect(messenger.rooms.decide.mock.calls).toEqual([[ROOM_ID, ['request-juniper', 'request-tove'], 'approved']]);
     });
 
     test('a request that arrives after Select all is not selected', async () => {
         const { messenger } = renderRoomScreen(JoinRequestsScreen, { requesters: ['juniper'] });
-        await pressButton('Select all');
+        await pressControl('Select all');
 
         messenger.rooms.listRequests.mockResolvedValue(['juniper', 'tove'].map(createRequest));
         await act(async () => messenger.events.emit('joinRequestsChanged'));
@@ -171,8 +170,8 @@ describe('Code phrase', () => {
     test('Save sets the new phrase', async () => {
         const { messenger } = renderRoomScreen(CodePhraseScreen);
 
-        await fillField('New code phrase', 'blue kettle');
-        await pressButton('Save');
+        await fillFields({ 'New code phrase': 'blue kettle' });
+        await pressControl('Save');
 
         await waitFor(() => expect(messenger.rooms.setCodePhrase).toHaveBeenCalledWith(ROOM_ID, 'blue kettle'));
     });
@@ -180,7 +179,7 @@ describe('Code phrase', () => {
     test('Remove clears the phrase', async () => {
         const { messenger } = renderRoomScreen(CodePhraseScreen);
 
-        await pressButton(/Remove code phrase/);
+        await pressControl(/Remove code phrase/);
 
         expect(messenger.rooms.setCodePhrase).toHaveBeenCalledWith(ROOM_ID, null);
     });

@@ -4,15 +4,10 @@ import { AppError } from '~/global/errors';
 import { formatTime } from '~/global/formatting';
 
 import { createFakeClock } from '../../../../dev/testing/fakeClock';
+import { fillFields, pressControl } from '../../../../dev/testing/formActions';
 import { createNodeAdapters } from '../../../../dev/testing/nodeAdapters';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import {
-    createConversationsState,
-    createRoomConversation,
-    fillField,
-    pressButton,
-    ROOM_ID,
-} from '../../../../dev/testing/screenData';
+import { createConversationsState, createRoomConversation, ROOM_ID } from '../../../../dev/testing/screenData';
 import CreateRoomScreen from '../CreateRoomScreen';
 import JoinRoomScreen from '../join/JoinRoomScreen';
 import RoomsScreen from '../RoomsScreen';
@@ -54,8 +49,8 @@ describe('Create room', () => {
     test('a name alone creates a room and shows its invite', async () => {
         const { navigationActions } = renderWithRooms(CreateRoomScreen);
 
-        await fillField('Room name', 'Allotment');
-        await pressButton('Create room');
+        await fillFields({ 'Room name': 'Allotment' });
+        await pressControl('Create room');
 
         await waitFor(() =>
             expect(navigationActions).toMatchObject([{ name: 'RoomCreated', params: { conversationId: ROOM_ID } }]),
@@ -65,9 +60,9 @@ describe('Create room', () => {
     test('a code phrase that is too short is refused at its field', async () => {
         const { messenger } = renderWithRooms(CreateRoomScreen);
 
-        await fillField('Room name', 'Allotment');
-        await fillField('Code phrase (optional)', 'tea');
-        await pressButton('Create room');
+        await fillFields({ 'Room name': 'Allotment' });
+        await fillFields({ 'Code phrase (optional)': 'tea' });
+        await pressControl('Create room');
 
         expect(await screen.findByText('Use 4 to 64 characters')).toBeOnTheScreen();
         expect(messenger.rooms.create).not.toHaveBeenCalled();
@@ -78,7 +73,7 @@ describe('Join room', () => {
     test('a room with no code phrase does not ask for one', async () => {
         renderWithRooms(JoinRoomScreen);
 
-        await fillField('Room ID', ROOM_ID);
+        await fillFields({ 'Room ID': ROOM_ID });
 
         expect(await screen.findByText('Room found')).toBeOnTheScreen();
         expect(screen.queryByLabelText('Code phrase')).toBeNull();
@@ -87,9 +82,9 @@ describe('Join room', () => {
     test('a pasted text that contains the ID leads to Request pending', async () => {
         renderWithRooms(JoinRoomScreen, { hasCodePhrase: true });
 
-        await fillField('Room ID', `Join us: ${ROOM_ID.toUpperCase()}!`);
-        await fillField('Code phrase', 'blue kettle');
-        await pressButton('Ask to join');
+        await fillFields({ 'Room ID': `Join us: ${ROOM_ID.toUpperCase()}!` });
+        await fillFields({ 'Code phrase': 'blue kettle' });
+        await pressControl('Ask to join');
 
         expect(await screen.findByText('Request pending')).toBeOnTheScreen();
     });
@@ -97,7 +92,7 @@ describe('Join room', () => {
     test('an empty code phrase uses up no attempt', async () => {
         const { messenger } = renderWithRooms(JoinRoomScreen, { params: { roomId: ROOM_ID }, hasCodePhrase: true });
 
-        await pressButton('Ask to join');
+        await pressControl('Ask to join');
 
         expect(await screen.findByText('Use 4 to 64 characters')).toBeOnTheScreen();
         expect(messenger.rooms.requestJoin).not.toHaveBeenCalled();
@@ -106,8 +101,8 @@ describe('Join room', () => {
     test('a wrong code phrase is refused and stays in the field', async () => {
         renderFailingJoin(new AppError('code_phrase_incorrect'), { hasCodePhrase: true });
 
-        await fillField('Code phrase', 'green teapot');
-        await pressButton('Ask to join');
+        await fillFields({ 'Code phrase': 'green teapot' });
+        await pressControl('Ask to join');
 
         expect(await screen.findByText('Code phrase incorrect')).toBeOnTheScreen();
         expect(screen.getByLabelText('Code phrase')).toHaveDisplayValue('green teapot');
@@ -119,7 +114,7 @@ describe('Join room', () => {
     ])('the refusal %s says until when', async (code, seconds, expectedPreposition) => {
         renderFailingJoin(new AppError(code, { retry_after_seconds: seconds }));
 
-        await pressButton('Ask to join');
+        await pressControl('Ask to join');
 
         expect(
             await screen.findByText(`try again ${expectedPreposition} ${formatTime(NOON + seconds * 1000)}`, {
@@ -131,7 +126,7 @@ describe('Join room', () => {
     test('Cancel request returns to the form', async () => {
         renderWithRooms(JoinRoomScreen, { params: { roomId: ROOM_ID }, requests: [createRequest('pending')] });
 
-        await pressButton('Cancel request');
+        await pressControl('Cancel request');
 
         expect(await screen.findByRole('button', { name: 'Ask to join' })).toBeOnTheScreen();
     });
@@ -149,7 +144,7 @@ describe('Join room', () => {
             conversations: [createRoomConversation({ closedReason: 'left' })],
         });
 
-        await pressButton('Ask to join');
+        await pressControl('Ask to join');
 
         expect(await screen.findByText('Request pending')).toBeOnTheScreen();
     });
@@ -165,7 +160,7 @@ describe('Rooms', () => {
     test('Cancel removes a pending request', async () => {
         renderWithRooms(RoomsScreen, { requests: [createRequest('pending')] });
 
-        await pressButton('Cancel');
+        await pressControl('Cancel');
 
         expect(await screen.findByText('No rooms yet')).toBeOnTheScreen();
     });
