@@ -5,8 +5,8 @@ use base64::prelude::BASE64_STANDARD;
 use serde_json::{Value, json};
 
 use super::{
-    execute_sql, insert_envelopes, pause_envelope_inserts, start_with_two_users,
-    wait_for_paused_batch, wait_for_row_count,
+    insert_envelopes, pause_envelope_inserts, start_with_two_users, wait_for_paused_batch,
+    wait_for_row_count,
 };
 use crate::helpers::{TestApp, TestSocket, TestUser, build_direct_send, wait_until};
 
@@ -164,7 +164,8 @@ async fn a_queue_below_the_limit_loses_its_mark() {
 #[tokio::test]
 async fn a_send_that_the_database_rejects_fails_no_other_in_its_batch() {
     let (app, alice, bob) = start_with_two_users().await;
-    execute_sql(&app, "ALTER TABLE envelopes ADD CHECK (kind <> 'video')").await;
+    app.execute_sql("ALTER TABLE envelopes ADD CHECK (kind <> 'video')")
+        .await;
     let mut socket = alice.connect().await;
     let pause = pause_envelope_inserts(&app).await;
     socket.send_frame(&build_direct_send(&alice, &[&bob])).await;
@@ -187,18 +188,12 @@ async fn a_send_that_the_database_rejects_fails_no_other_in_its_batch() {
 #[tokio::test]
 async fn dead_rows_are_vacuumed_without_autovacuum() {
     let (app, alice, bob) = start_with_two_users().await;
-    execute_sql(
-        &app,
-        "ALTER TABLE envelopes SET (autovacuum_enabled = false)",
-    )
-    .await;
+    app.execute_sql("ALTER TABLE envelopes SET (autovacuum_enabled = false)")
+        .await;
     insert_envelopes(&app.pool, &alice, &bob, 30_000, 1).await;
 
-    execute_sql(
-        &app,
-        "DELETE FROM envelopes; SELECT pg_stat_force_next_flush()",
-    )
-    .await;
+    app.execute_sql("DELETE FROM envelopes; SELECT pg_stat_force_next_flush()")
+        .await;
 
     let vacuumed_tables = "pg_stat_user_tables WHERE relname = 'envelopes' AND vacuum_count > 0";
     wait_for_row_count(&app, vacuumed_tables, 1).await;

@@ -9,7 +9,7 @@ mod receipts;
 mod rooms;
 mod sessions;
 
-use sqlx::{AssertSqlSafe, Postgres, Transaction};
+use sqlx::{Postgres, Transaction};
 
 use crate::helpers::{TestApp, TestUser, wait_until};
 
@@ -25,13 +25,6 @@ async fn wait_for_row_count(app: &TestApp, table_name: &str, expected_count: i64
         app.count_rows(table_name).await == expected_count
     })
     .await;
-}
-
-async fn execute_sql(app: &TestApp, statements: &str) {
-    sqlx::raw_sql(AssertSqlSafe(statements))
-        .execute(&app.pool)
-        .await
-        .unwrap();
 }
 
 /// Queues envelopes with no notice, as a node whose notice is lost would.
@@ -61,8 +54,7 @@ async fn insert_envelopes(
 
 /// Makes every send batch block after its checks, until the returned transaction ends.
 async fn pause_envelope_inserts(app: &TestApp) -> Transaction<'static, Postgres> {
-    execute_sql(
-        app,
+    app.execute_sql(
         "CREATE FUNCTION wait_for_test_lock() RETURNS trigger LANGUAGE plpgsql
              AS 'BEGIN PERFORM pg_advisory_xact_lock_shared(1); RETURN NEW; END';
          CREATE TRIGGER pause BEFORE INSERT ON envelopes

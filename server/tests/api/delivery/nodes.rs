@@ -1,6 +1,6 @@
 use serde_json::json;
 
-use super::{execute_sql, insert_envelopes, start_with_two_users, wait_for_row_count};
+use super::{insert_envelopes, start_with_two_users, wait_for_row_count};
 use crate::helpers::{TestApp, build_direct_send};
 
 async fn terminate_connections(app: &TestApp, application_name: &str) {
@@ -88,7 +88,7 @@ async fn a_node_that_lost_its_listener_closes_the_sockets_of_ended_sessions() {
     let app = TestApp::start().await;
     let mut socket = app.sign_up("alice").await.connect().await;
     socket.exchange_heartbeat().await;
-    execute_sql(&app, "DELETE FROM sessions").await;
+    app.execute_sql("DELETE FROM sessions").await;
 
     terminate_connections(&app, "tacet-background").await;
 

@@ -5,7 +5,7 @@ use serde_json::Value;
 use sqlx::{AssertSqlSafe, Executor, Row};
 use tacet_server::delivery::BATCH_SETTINGS;
 
-use super::{execute_sql, insert_envelopes, start_with_two_users};
+use super::{insert_envelopes, start_with_two_users};
 use crate::helpers::TestApp;
 
 /// Each statement with its parameter count.
@@ -64,7 +64,7 @@ async fn plans_made_before_any_statistics_use_only_index_probes() {
 #[tokio::test]
 async fn plans_made_for_empty_tables_use_only_index_probes() {
     let app = TestApp::start().await;
-    execute_sql(&app, "VACUUM ANALYZE").await;
+    app.execute_sql("VACUUM ANALYZE").await;
     assert_plans_use_only_index_probes(&app).await;
 }
 
@@ -72,7 +72,7 @@ async fn plans_made_for_empty_tables_use_only_index_probes() {
 async fn plans_made_for_one_long_queue_use_only_index_probes() {
     let (app, alice, bob) = start_with_two_users().await;
     insert_envelopes(&app.pool, &alice, &bob, 15_000, 1).await;
-    execute_sql(&app, "VACUUM ANALYZE").await;
+    app.execute_sql("VACUUM ANALYZE").await;
     assert_plans_use_only_index_probes(&app).await;
 }
 
@@ -80,7 +80,7 @@ async fn plans_made_for_one_long_queue_use_only_index_probes() {
 async fn plans_made_for_a_drained_queue_use_only_index_probes() {
     let (app, alice, bob) = start_with_two_users().await;
     insert_envelopes(&app.pool, &alice, &bob, 15_000, 1).await;
-    execute_sql(&app, "DELETE FROM envelopes").await;
-    execute_sql(&app, "VACUUM ANALYZE").await;
+    app.execute_sql("DELETE FROM envelopes").await;
+    app.execute_sql("VACUUM ANALYZE").await;
     assert_plans_use_only_index_probes(&app).await;
 }

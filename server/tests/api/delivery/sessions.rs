@@ -1,8 +1,7 @@
 use serde_json::json;
 
 use super::{
-    execute_sql, pause_envelope_inserts, start_with_two_users, wait_for_paused_batch,
-    wait_for_row_count,
+    pause_envelope_inserts, start_with_two_users, wait_for_paused_batch, wait_for_row_count,
 };
 use crate::helpers::{TestApp, TestSocket, TestUser, build_direct_send};
 
@@ -131,7 +130,8 @@ async fn the_sweep_deletes_envelopes_that_an_interrupted_purge_left() {
         .await
         .store_message(&build_direct_send(&alice, &[&bob]))
         .await;
-    execute_sql(&app, "DELETE FROM accounts WHERE username = 'bob'").await;
+    app.execute_sql("DELETE FROM accounts WHERE username = 'bob'")
+        .await;
 
     app.run_sweeps().await;
 
