@@ -29,13 +29,14 @@ const SCREENS = [
 ];
 
 /**
- * The navigator of the unlocked app. `initialState` restores the screens that were open before a lock.
+ * The navigator of the unlocked app. `getInitialState` restores the screens that were open before a lock.
  * `pendingLink` is the URL that opened the app; `onLinkHandled` is called after it has been opened.
  */
-export default function MainNavigator({ initialState, onStateChange, pendingLink, onLinkHandled }) {
+export default function MainNavigator({ getInitialState, onStateChange, pendingLink, onLinkHandled }) {
     const theme = useAppTheme();
     const stackOptions = useStackOptions();
     const navigationRef = useNavigationContainerRef();
+    const [initialState] = useState(getInitialState);
     const [isReady, setIsReady] = useState(false);
     useNotificationRouting(navigationRef, isReady);
 

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 
-import { selectSession } from '~/store/reducers/session';
+import { selectPhase, selectSession } from '~/store/reducers/session';
 
 import WelcomeNavigator from '../auth/WelcomeNavigator';
 import SignedInScreen from './SignedInScreen';
@@ -8,7 +8,8 @@ import StartupScreen from './StartupScreen';
 import { usePendingLink } from './usePendingLink';
 
 export default function RootScreen() {
-    const { phase, accountId } = useSelector(selectSession);
+    const phase = useSelector(selectPhase);
+    const accountId = useSelector(state => selectSession(state).accountId);
     const { pendingLink, clearPendingLink } = usePendingLink();
 
     if (phase === 'loading') {

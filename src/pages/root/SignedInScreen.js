@@ -1,10 +1,10 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { Portal } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
 import { hideToast } from '~/components/toast';
 import { useAdapters } from '~/store/hooks';
-import { selectSession } from '~/store/reducers/session';
+import { selectPhase, selectSession } from '~/store/reducers/session';
 
 import BiometricsOffer from '../auth/BiometricsOffer';
 import LockNavigator from '../auth/LockNavigator';
@@ -32,8 +32,10 @@ function PrivacyCover() {
 
 /** Keeps the navigation state, which holds only IDs, across a lock so that unlocking restores the last screen. */
 export default function SignedInScreen({ pendingLink, onLinkHandled }) {
-    const { phase, isOnboarding } = useSelector(selectSession);
-    const [navigationState, setNavigationState] = useState();
+    const phase = useSelector(selectPhase);
+    const isOnboarding = useSelector(state => selectSession(state).isOnboarding);
+    // As state, it would render the navigator a second time after each navigation.
+    const navigationStateRef = useRef(undefined);
 
     if (phase === 'locked') {
         return <LockNavigator />;
@@ -44,8 +46,10 @@ export default function SignedInScreen({ pendingLink, onLinkHandled }) {
                 <BiometricsOffer />
             ) : (
                 <MainNavigator
-                    initialState={navigationState}
-                    onStateChange={setNavigationState}
+                    getInitialState={() => navigationStateRef.current}
+                    onStateChange={state => {
+                        navigationStateRef.current = state;
+                    }}
                     pendingLink={pendingLink}
                     onLinkHandled={onLinkHandled}
                 />

@@ -30,6 +30,7 @@ async function setUpTimeline({ messageCount }) {
         messenger,
         keys: messages.map(message => message.key),
         dispatch: store.dispatch,
+        subscribe: store.subscribe,
         getTimeline,
         getKeys: () => getTimeline().entries.map(entry => entry.key),
         open: options => store.dispatch(openTimeline({ timelineId, conversationId, ...options })),
@@ -170,4 +171,19 @@ test('a window whose messages have all been deleted shows the older ones', async
     await waitUntil(() => getKeys().length > 0);
 
     expect(getKeys().at(-1)).toBe(keys.at(-1 - windowKeys.length));
+});
+
+test('the messages of one transaction update the store once', async () => {
+    const { open, subscribe, getKeys, messenger } = await setUpTimeline({ messageCount: 1 });
+    const { records, history, conversationId } = messenger;
+    await open();
+    const entryCountsByUpdate = [];
+    subscribe(() => entryCountsByUpdate.push(getKeys().length));
+
+    await records.transact(async transaction => {
+        await history.addNotice(transaction, conversationId, { kind: 'room_created' });
+        await history.addNotice(transaction, conversationId, { kind: 'room_left' });
+    });
+
+    expect(entryCountsByUpdate).toEqual([3]);
 });

@@ -2,6 +2,7 @@ import {
     getNewerCursor,
     getOlderCursor,
     highlightChanged,
+    messageBatchCommitted,
     newerPageLoaded,
     olderPageLoaded,
     selectTimeline,
@@ -29,7 +30,8 @@ function createPageThunk(timelineId, readPage) {
             .catch(() => windowFailed({ timelineId }))
             .finally(unsubscribe);
         if (pageAction) {
-            [pageAction, ...concurrentActions].forEach(action => dispatch(action));
+            dispatch(pageAction);
+            dispatch(messageBatchCommitted(concurrentActions));
         }
     };
 }

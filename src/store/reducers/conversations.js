@@ -38,6 +38,10 @@ const conversationsSlice = createSlice({
         conversationRemoved(state, { payload: id }) {
             delete state.byId[id];
         },
+        /** Applies a list of the two actions above to one draft, so the list is copied and sorted once. */
+        conversationBatchCommitted(state, { payload: actions }) {
+            actions.forEach(action => conversationsSlice.reducer(state, action));
+        },
     },
     selectors: {
         selectConversation: (state, id) => state.byId[id],
@@ -48,8 +52,13 @@ const conversationsSlice = createSlice({
     },
 });
 
-export const { conversationsLoaded, conversationsLoadFailed, conversationChanged, conversationRemoved } =
-    conversationsSlice.actions;
+export const {
+    conversationsLoaded,
+    conversationsLoadFailed,
+    conversationChanged,
+    conversationRemoved,
+    conversationBatchCommitted,
+} = conversationsSlice.actions;
 export const { selectConversation, selectLoadStatus, selectListedConversations, selectListedConversationIds } =
     conversationsSlice.selectors;
 export default conversationsSlice;

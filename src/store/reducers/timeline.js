@@ -161,6 +161,10 @@ const timelineSlice = createSlice({
                 removeEntries(timeline, index, 1);
             }
         }),
+        /** Applies a list of the three actions above to one draft, so the window is copied once for all of them. */
+        messageBatchCommitted(state, { payload: actions }) {
+            actions.forEach(action => timelineSlice.reducer(state, action));
+        },
     },
 });
 
@@ -194,6 +198,7 @@ export const {
     messageAdded,
     messageChanged,
     messageRemoved,
+    messageBatchCommitted,
 } = timelineSlice.actions;
 
 export default timelineSlice;

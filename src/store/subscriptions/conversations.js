@@ -1,10 +1,12 @@
 import { loadConversations } from '../actions/conversations';
-import { conversationChanged, conversationRemoved } from '../reducers/conversations';
+import { conversationBatchCommitted, conversationChanged, conversationRemoved } from '../reducers/conversations';
+import { createActionBatcher } from './actionBatcher';
 
 export function subscribeToConversations(messenger, { dispatch }) {
     let isSubscribed = true;
-    const publishChange = conversation => dispatch(conversationChanged(conversation));
-    const publishRemoval = id => dispatch(conversationRemoved(id));
+    const addToBatch = createActionBatcher(actions => dispatch(conversationBatchCommitted(actions)));
+    const publishChange = conversation => addToBatch(conversationChanged(conversation));
+    const publishRemoval = id => addToBatch(conversationRemoved(id));
 
     messenger.events.on('conversationChanged', publishChange);
     messenger.events.on('conversationRemoved', publishRemoval);

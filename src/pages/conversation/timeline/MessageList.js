@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { startTransition, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -24,6 +24,7 @@ import { useScrollToHighlight } from './useScrollToHighlight';
 const PAGE_THRESHOLD = 1.5;
 const ANCHOR_PARAMS = { viewOffset: -72 };
 const POSITION_OPTIONS = { startRenderingFromBottom: true };
+const DRAW_DISTANCE = 250;
 const NO_ENTRIES = [];
 
 function renderItem({ item }) {
@@ -64,6 +65,8 @@ export default function MessageList() {
     const items = useMemo(() => buildTimelineItems(messageWindow), [messageWindow]);
     const [anchorIndex] = useState(() => items.findIndex(item => item.key === messageWindow.anchorKey));
     const { listProps, scrollToLatest, scrollToIndex } = useFollowLatest({ listRef, isAnimated });
+    // FlashList would mount the visible rows and those beyond the screen in one commit.
+    const [drawDistance, setDrawDistance] = useState(0);
     const markViewedRead = useMarkViewedRead(conversationId);
 
     useScrollToHighlight(messageKey => scrollToIndex(items.findIndex(item => item.key === messageKey)));
@@ -73,6 +76,11 @@ export default function MessageList() {
             scrollToLatest();
         }
     });
+
+    function handleLoad() {
+        listProps.onLoad();
+        startTransition(() => setDrawDistance(DRAW_DISTANCE));
+    }
 
     return (
         <>
@@ -94,7 +102,9 @@ export default function MessageList() {
                 keyboardDismissMode="interactive"
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
+                drawDistance={drawDistance}
                 {...listProps}
+                onLoad={handleLoad}
             />
             <ScrollToLatestButton onPress={scrollToLatest} />
         </>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -13,9 +14,23 @@ const OVERSHOOT_RESISTANCE = 0.2;
 // The screen's left edge belongs to the system's back gesture.
 const BACK_GESTURE_WIDTH = 24;
 
+function ReplyIcon({ offset }) {
+    const iconStyle = useAnimatedStyle(() => {
+        const progress = Math.min(1, offset.get() / REPLY_DISTANCE);
+        return { opacity: progress, transform: [{ scale: 0.5 + progress / 2 }] };
+    });
+    return (
+        <Animated.View aria-hidden style={[styles.icon, iconStyle]}>
+            <AppIcon name="reply" size={22} color="accent" />
+        </Animated.View>
+    );
+}
+
 export default function SwipeToReply({ isEnabled, onReply, children }) {
     const { haptics } = useAdapters();
     const offset = useSharedValue(0);
+    // The icon is transparent at rest, so a row mounts it only at its first swipe.
+    const [hasBeenSwiped, setHasBeenSwiped] = useState(false);
 
     function playThresholdHaptic() {
         haptics.play('longPress');
@@ -26,6 +41,9 @@ export default function SwipeToReply({ isEnabled, onReply, children }) {
         .hitSlop({ left: -BACK_GESTURE_WIDTH })
         .activeOffsetX(ACTIVATION_DISTANCE)
         .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .onStart(() => {
+            scheduleOnRN(setHasBeenSwiped, true);
+        })
         .onUpdate(({ translationX }) => {
             if (translationX >= REPLY_DISTANCE && offset.get() < REPLY_DISTANCE) {
                 scheduleOnRN(playThresholdHaptic);
@@ -41,17 +59,11 @@ export default function SwipeToReply({ isEnabled, onReply, children }) {
         });
 
     const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-    const iconStyle = useAnimatedStyle(() => {
-        const progress = Math.min(1, offset.get() / REPLY_DISTANCE);
-        return { opacity: progress, transform: [{ scale: 0.5 + progress / 2 }] };
-    });
 
     return (
         <GestureDetector gesture={panGesture} touchAction="pan-y">
             <View collapsable={false}>
-                <Animated.View aria-hidden style={[styles.icon, iconStyle]}>
-                    <AppIcon name="reply" size={22} color="accent" />
-                </Animated.View>
+                {hasBeenSwiped && <ReplyIcon offset={offset} />}
                 <Animated.View style={contentStyle}>{children}</Animated.View>
             </View>
         </GestureDetector>

@@ -32,6 +32,9 @@ const CONNECT_BUTTON_SIZE = 56;
 // FlashList would otherwise keep the previous first row in position and hide a conversation that moves above it.
 const SCROLL_ANCHORING = { disabled: true };
 
+// A screenful. With the default of 2, FlashList renders and measures the first screen in five synchronous passes.
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
+
 function RowDivider() {
     return <Divider style={styles.divider} />;
 }
@@ -122,6 +125,7 @@ export default function ChatsScreen({ navigation }) {
                 ItemSeparatorComponent={RowDivider}
                 ListHeaderComponent={ListHeader}
                 maintainVisibleContentPosition={SCROLL_ANCHORING}
+                overrideProps={FIRST_RENDER_OPTIONS}
                 contentContainerStyle={contentPadding}
             />
         );

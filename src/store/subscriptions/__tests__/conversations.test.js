@@ -43,6 +43,7 @@ test('a hidden conversation is not listed', async () => {
     const { events, getListedIds } = await subscribeStore(async () => []);
 
     events.emit('conversationChanged', createConversation('hidden', { isHidden: true }));
+    await Promise.resolve();
 
     expect(getListedIds()).toEqual([]);
 });
@@ -51,9 +52,23 @@ test('a loaded chunk does not overwrite a newer change', async () => {
     const { store, events, publishChunk } = await subscribeStore(async () => []);
 
     events.emit('conversationChanged', createConversation('chat', { lastMessageAt: 2 }));
+    await Promise.resolve();
     publishChunk([createConversation('chat', { lastMessageAt: 1 })]);
 
     expect(selectConversation(store.getState(), 'chat').lastMessageAt).toBe(2);
+});
+
+test('the changes of one transaction update the store once, in order', async () => {
+    const { store, events, getListedIds } = await subscribeStore(async () => []);
+    const listedIdsByUpdate = [];
+    store.subscribe(() => listedIdsByUpdate.push(getListedIds()));
+
+    events.emit('conversationChanged', createConversation('kept'));
+    events.emit('conversationChanged', createConversation('removed'));
+    events.emit('conversationRemoved', 'removed');
+    await Promise.resolve();
+
+    expect(listedIdsByUpdate).toEqual([['kept']]);
 });
 
 test('a chunk that arrives after unsubscribing is dropped', async () => {
