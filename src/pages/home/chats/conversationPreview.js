@@ -19,7 +19,7 @@ function getSenderPrefix({ kind, lastMessage }) {
 export function getConversationPreview(conversation) {
     const { draft, lastMessage, unreadCount } = conversation;
     if (draft && unreadCount === 0) {
-        const fallbackText = draft.attachments?.length ? 'Attachment' : 'Reply';
+        const fallbackText = draft.attachments?.length || draft.caption ? 'Attachment' : 'Reply';
         return { prefix: 'Draft:', prefixColor: 'accent', text: toSingleLine(draft.text || fallbackText) };
     }
     if (!lastMessage) {

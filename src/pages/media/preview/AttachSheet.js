@@ -56,7 +56,7 @@ export default function AttachSheet({ conversationId, isVisible, onDismiss, onAd
                 ))}
             </View>
             <AppText variant="caption" color="textSecondary" align="center" style={styles.note}>
-                {'Up to 100 MB each.\nPhotos and videos are sent without their location.'}
+                Up to 100 MB each. Photos and videos are sent without their location.
             </AppText>
         </BottomSheet>
     );
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     options: { flexDirection: 'row', paddingHorizontal: SPACING.sm },
     option: { flex: 1, alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md, borderRadius: RADIUS.lg },
     icon: { width: 56, height: 56, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
-    note: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+    note: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 });
