@@ -23,17 +23,30 @@ deleted_envelopes_without_receipt AS (
     WHERE ctid = ANY (ARRAY(SELECT ctid FROM acknowledged_envelopes WHERE NOT causes_receipt))
     RETURNING sender_key_id, message_id, recipient_account_id
 ),
+acknowledged_pushes AS MATERIALIZED (
+    SELECT push.*
+    FROM (TABLE deleted_envelopes UNION ALL TABLE deleted_envelopes_without_receipt) AS envelope
+    CROSS JOIN LATERAL (
+        SELECT ctid, account_id, subject_id FROM pending_pushes
+        WHERE account_id = recipient_account_id AND subject_id = message_id
+        OFFSET 0
+    ) AS push
+),
 deleted_pushes AS (
     DELETE FROM pending_pushes
-    WHERE ctid = ANY (ARRAY(
-        SELECT push.ctid
-        FROM (TABLE deleted_envelopes UNION ALL TABLE deleted_envelopes_without_receipt) AS envelope
-        CROSS JOIN LATERAL (
-            SELECT ctid FROM pending_pushes
-            WHERE account_id = recipient_account_id AND subject_id = message_id
-            OFFSET 0
-        ) AS push
-    ))
+    WHERE ctid = ANY (ARRAY(SELECT ctid FROM acknowledged_pushes))
+    RETURNING ctid
+),
+-- A row that the dispatcher updated meanwhile has a new ctid, so only its key can still find it.
+missed_pushes AS MATERIALIZED (
+    SELECT account_id, subject_id FROM acknowledged_pushes
+    WHERE ctid NOT IN (SELECT ctid FROM deleted_pushes)
+),
+deleted_missed_pushes AS (
+    DELETE FROM pending_pushes
+    WHERE account_id = ANY (ARRAY(SELECT account_id FROM missed_pushes))
+        -- IS TRUE keeps this a filter and not a join.
+        AND ((account_id, subject_id) IN (TABLE missed_pushes)) IS TRUE
 ),
 deleted_receipts AS (
     DELETE FROM receipts

@@ -130,6 +130,32 @@ async fn a_message_that_a_device_rejected_is_not_pushed() {
 }
 
 #[tokio::test]
+async fn an_ack_deletes_a_push_that_is_being_dispatched() {
+    let fixture = Fixture::start().await;
+    let Fixture { app, recipient, .. } = &fixture;
+    fixture.record_heartbeat(recipient).await;
+    let frame = fixture.send_message().await;
+    let mut dispatch = app.pool.begin().await.unwrap();
+    sqlx::query("UPDATE pending_pushes SET is_dispatched = true")
+        .execute(&mut *dispatch)
+        .await
+        .unwrap();
+
+    let commit_during_ack = async {
+        let waiters =
+            "pg_stat_activity WHERE datname = current_database() AND wait_event = 'transactionid'";
+        wait_until("the ack waits for the row", async || {
+            app.count_rows(waiters).await > 0
+        })
+        .await;
+        dispatch.commit().await.unwrap();
+    };
+    tokio::join!(store_on_device(app, recipient, &frame), commit_during_ack);
+
+    assert_eq!(app.count_rows("pending_pushes").await, 0);
+}
+
+#[tokio::test]
 async fn two_nodes_and_two_tokens_make_one_gateway_call() {
     let fixture = Fixture::start().await;
     let _second_node = fixture.app.start_node().await;
