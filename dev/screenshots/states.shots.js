@@ -67,6 +67,24 @@ test('unreadable chat list', async ({ openSignedUpDevice, openPeer }) => {
     await expectAndCapture(device, 'Your chats didn’t open', 'chats-failed');
 });
 
+test('slow chat list', async ({ openSignedUpDevice }) => {
+    const device = await openSignedUpDevice('river_owl');
+    await launchWithFaultyStorage(device);
+    await device.page.evaluate(() => {
+        const { crypto } = window.preview.adapters;
+        const { computeHmacSha256 } = crypto;
+        crypto.computeHmacSha256 = (key, recordName) => {
+            if (new TextDecoder().decode(recordName) === 'conversations/recent') {
+                window.storageMode = 'stalled';
+            }
+            return computeHmacSha256(key, recordName);
+        };
+    });
+    await unlock(device);
+    await expect(device.page.getByRole('progressbar').first()).toBeVisible();
+    await capture(device, 'chats-loading');
+});
+
 test('unreadable and slow messages', async ({ openSignedUpDevice, openPeer }) => {
     const { device } = await openDeviceWithChat({ openSignedUpDevice, openPeer });
     await launchWithFaultyStorage(device);

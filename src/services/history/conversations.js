@@ -15,6 +15,7 @@ const INITIAL_FIELDS = {
     draft: null,
     expiresInSeconds: null,
     timerRevision: 0,
+    isTimerConfirmed: false,
     lastMessage: null,
     unreadCount: 0,
     firstUnreadSequence: 0,

@@ -1,12 +1,8 @@
 import { getMessageKey, getPayloadType } from '../payloads';
-import { isNewerTimer } from '../payloads/timer';
-import { readPreferences } from '../storage/preferences';
 import { findMessage, readMarker, readMarkers, writeMarker } from './markers';
 import { INITIAL_MESSAGE_FIELDS } from './messageWriter';
 import { addPendingAmendment, takePendingAmendments } from './pendingAmendments';
-
-// Lower than any revision that a person sets, so a default never overrides a choice made in the chat.
-const DEFAULT_TIMER_REVISION = 1;
+import { createTimerApplier } from './timerApplier';
 
 function amendMessage(message, amendment) {
     const isAmendable = message.type !== 'deleted' && message.conversationId === amendment.payload.conversation_id;
@@ -15,38 +11,7 @@ function amendMessage(message, amendment) {
 
 /** Applies payloads to the history: received ones and the user's own alike, so that all devices reach one state. */
 export function createPayloadApplier({ conversations, writer, identity, clock }) {
-    async function setTimer(transaction, conversationId, { expiresInSeconds, timerRevision, username, isOwn }) {
-        const previous = await conversations.get(conversationId, transaction);
-        await conversations.patch(transaction, conversationId, { expiresInSeconds, timerRevision });
-        if (expiresInSeconds !== previous.expiresInSeconds) {
-            const notice = { kind: 'timer_changed', username, isOwn, expiresInSeconds };
-            await writer.addNotice(transaction, conversationId, notice);
-        }
-    }
-
-    /** Every payload states its conversation's timer, so a newcomer or a new device learns it from any message. */
-    async function applyTimer(transaction, { payload, senderUsername, isSenderAdmin }) {
-        const conversation = await conversations.get(payload.conversation_id, transaction);
-        const timer = { expiresInSeconds: payload.expires_in_seconds, timerRevision: payload.timer_revision ?? 0 };
-        if ((conversation.kind === 'direct' || isSenderAdmin) && isNewerTimer(timer, conversation, clock.now())) {
-            const isOwn = payload.sender_account_id === identity.accountId;
-            await setTimer(transaction, conversation.id, { ...timer, username: senderUsername, isOwn });
-        }
-    }
-
-    /** Gives a conversation that the user starts on this device their default timer, unless it has had one. */
-    async function applyDefaultTimer(transaction, conversationId) {
-        const { defaultExpiresInSeconds } = await readPreferences(transaction);
-        const conversation = await conversations.get(conversationId, transaction);
-        if (defaultExpiresInSeconds !== null && conversation.timerRevision === 0) {
-            await setTimer(transaction, conversationId, {
-                expiresInSeconds: defaultExpiresInSeconds,
-                timerRevision: DEFAULT_TIMER_REVISION,
-                username: identity.username,
-                isOwn: true,
-            });
-        }
-    }
+    const { applyTimer, applyDefaultTimer } = createTimerApplier({ conversations, writer, identity, clock });
 
     async function addMessage(transaction, messageKey, { payload, senderUsername, status, local = {} }) {
         const isKnownType = getPayloadType(payload) !== null;

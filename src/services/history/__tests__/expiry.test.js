@@ -157,6 +157,37 @@ describe('timer', () => {
         expect(await getTimer()).toBe(expectedTimer);
     });
 
+    describe("on a room member's new device", () => {
+        const MEMBER_FIELDS = { expires_in_seconds: 3600, timer_revision: 5 };
+        const receiveFromAdmin = () => store.receive(store.createPeerPayload('room_key', {}), { isSenderAdmin: true });
+
+        beforeEach(async () => {
+            store = await openTestLocalStore({ conversation: { id: randomUUID(), kind: 'room' } });
+        });
+
+        test("a member's message sets it until an admin is heard", async () => {
+            await store.receiveText('hello', MEMBER_FIELDS);
+
+            expect(await getTimer()).toBe(3600);
+        });
+
+        test("an admin's payload replaces what a member stated", async () => {
+            await store.receiveText('hello', MEMBER_FIELDS);
+
+            await receiveFromAdmin();
+
+            expect(await getTimer()).toBeNull();
+        });
+
+        test("a member's message changes nothing once an admin is heard", async () => {
+            await receiveFromAdmin();
+
+            await store.receiveText('hello', MEMBER_FIELDS);
+
+            expect(await getTimer()).toBeNull();
+        });
+    });
+
     test("a new chat takes the user's default", async () => {
         await store.preferences.update({ defaultExpiresInSeconds: 86_400 });
 
