@@ -55,7 +55,7 @@ export function createMessageWriter({ conversations, events, clock, crypto }) {
         const isCounted = isUnread(conversation, message);
 
         await appendToPage(transaction, message);
-        // Nothing refers to a notice by its key, and markers for a large room's notices would exceed one transaction.
+        // Nothing refers to a notice by its key.
         if (message.type !== 'notice') {
             writeMarker(transaction, message.key, { conversationId: conversation.id, sequence });
         }

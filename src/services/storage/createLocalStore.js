@@ -6,6 +6,7 @@ import { createMessageWriter } from '../history/messageWriter';
 import { createPayloadApplier } from '../history/payloadApplier';
 import { createReadPosition } from '../history/readPosition';
 import { createSearch } from '../search/search';
+import { openJournaledDatabase } from './journal';
 import { createPreferences } from './preferences';
 import { createRecords } from './records';
 import { checkSchemaVersion } from './schemaVersion';
@@ -16,7 +17,7 @@ import { checkSchemaVersion } from './schemaVersion';
  */
 export async function createLocalStore({ adapters, identity, events }) {
     const { clock, crypto, keyValueStorage } = adapters;
-    const database = keyValueStorage.open(identity.databaseName);
+    const database = await openJournaledDatabase(keyValueStorage.open(identity.databaseName));
     const records = createRecords({ database, crypto, storageKey: identity.storageKey });
     await checkSchemaVersion(records);
 
