@@ -19,6 +19,7 @@ const INITIAL_FIELDS = {
     lastMessage: null,
     unreadCount: 0,
     firstUnreadSequence: 0,
+    lastReaderNoticeSequence: 0,
     nextSequence: 0,
     pageRanges: [],
 };

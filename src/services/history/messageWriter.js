@@ -12,6 +12,9 @@ const NEXT_STATUSES = {
     delivered: [],
 };
 
+/** The notices that announce a new reader of the conversation. */
+const READER_NOTICE_KINDS = ['member_joined', 'key_changed'];
+
 export const INITIAL_MESSAGE_FIELDS = {
     senderAccountId: null,
     senderUsername: null,
@@ -23,6 +26,8 @@ export const INITIAL_MESSAGE_FIELDS = {
     reactions: [],
     local: {},
 };
+
+const isReaderNotice = message => message.type === 'notice' && READER_NOTICE_KINDS.includes(message.content.kind);
 
 /** Changes a message together with its page, marker, expiry and conversation summary, in the caller's transaction. */
 export function createMessageWriter({ conversations, events, clock, crypto }) {
@@ -69,6 +74,7 @@ export function createMessageWriter({ conversations, events, clock, crypto }) {
             ...(isCounted && conversation.unreadCount === 0 && { firstUnreadSequence: sequence }),
             // A notice neither moves a conversation up the list nor brings back a deleted one.
             ...(message.type !== 'notice' && { lastMessageAt: message.storedAt, isHidden: false }),
+            ...(isReaderNotice(message) && { lastReaderNoticeSequence: sequence }),
         });
         return message;
     }
@@ -124,12 +130,7 @@ export function createMessageWriter({ conversations, events, clock, crypto }) {
         return createPreview(messages[messages.length - 1]);
     }
 
-    async function removeMessage(transaction, messageKey) {
-        const message = await findMessage(transaction, messageKey);
-        if (!message) {
-            return;
-        }
-        await runRemovalHooks(transaction, message);
+    async function removeFromTimeline(transaction, message) {
         const remainingCount = await removeFromPage(transaction, message);
         const conversation = await conversations.get(message.conversationId, transaction);
         const pageRanges =
@@ -147,6 +148,23 @@ export function createMessageWriter({ conversations, events, clock, crypto }) {
         });
     }
 
+    async function removeMessage(transaction, messageKey) {
+        const message = await findMessage(transaction, messageKey);
+        if (message) {
+            await runRemovalHooks(transaction, message);
+            await removeFromTimeline(transaction, message);
+        }
+    }
+
+    /** Makes the message the latest of its conversation. Ignores a key with no message. */
+    async function moveToEnd(transaction, messageKey) {
+        const message = await findMessage(transaction, messageKey);
+        if (message) {
+            await removeFromTimeline(transaction, message);
+            await appendMessage(transaction, { ...message, storedAt: clock.now() });
+        }
+    }
+
     return {
         appendMessage,
         addNotice,
@@ -154,6 +172,7 @@ export function createMessageWriter({ conversations, events, clock, crypto }) {
         patchMessage,
         setStatus,
         removeMessage,
+        moveToEnd,
         runRemovalHooks,
         announceExpiry,
         /** `hook(transaction, message)` runs whenever a message's content is deleted, for whatever reason. */

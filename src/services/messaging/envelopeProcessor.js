@@ -24,8 +24,10 @@ export function createEnvelopeProcessor(dependencies) {
         return blockList.getAccountIds();
     }
 
-    async function refreshRoomsWithUnknownSenders(envelopes) {
+    async function refreshSenderRooms(envelopes) {
         for (const roomId of listDistinct(envelopes.map(envelope => envelope.conversation_id)).filter(isRoomId)) {
+            // A hint that preceded these envelopes may be a join, whose notice belongs before what the newcomer reads.
+            await roomSync.ensureRoomCurrent(roomId);
             const room = await roomStore.get(roomId);
             const memberIds = new Set(room?.isOpen ? room.members.map(member => member.accountId) : []);
             if (envelopes.some(envelope => envelope.conversation_id === roomId && !memberIds.has(envelope.sender_id))) {
@@ -75,6 +77,16 @@ export function createEnvelopeProcessor(dependencies) {
         }
     }
 
+    /** An admin sends `room_key` after approving a member, and it can overtake the server's hint. */
+    async function refreshRoomsWithApprovals(payloads) {
+        const roomKeyPayloads = payloads.filter(({ payload_type: type }) => type === 'room_key');
+        const roomIds = listDistinct(roomKeyPayloads.map(payload => payload.conversation_id)).filter(isRoomId);
+        if (roomIds.length > 0) {
+            roomSync.scheduleSync();
+            await Promise.all(roomIds.map(roomSync.ensureRoomCurrent));
+        }
+    }
+
     /** Only an admin sets a room's timer, and this device may not have seen the promotion yet. */
     async function refreshRoomsWithTimerChanges(payloads) {
         const staleRoomIds = new Set();
@@ -99,14 +111,11 @@ export function createEnvelopeProcessor(dependencies) {
         async processEnvelopes(envelopes) {
             const blockedAccountIds = await getBlockedAccountIds(envelopes);
             const allowedEnvelopes = envelopes.filter(envelope => !blockedAccountIds.has(envelope.sender_id));
-            if (allowedEnvelopes.some(envelope => isRoomId(envelope.conversation_id))) {
-                // A hint that preceded these envelopes may be a join, whose notice belongs before what the newcomer reads.
-                await roomSync.waitForPendingFetches();
-            }
-            await refreshRoomsWithUnknownSenders(allowedEnvelopes);
+            await refreshSenderRooms(allowedEnvelopes);
             const openedEnvelopes = await openEnvelopes(allowedEnvelopes, await resolveSenders(allowedEnvelopes));
             const payloads = openedEnvelopes.map(({ payload }) => payload).filter(Boolean);
             await resolveRecipients(payloads);
+            await refreshRoomsWithApprovals(payloads);
             await refreshRoomsWithTimerChanges(payloads);
 
             const storedIds = await envelopeWriter.storeEnvelopes(openedEnvelopes.filter(({ sender }) => sender));

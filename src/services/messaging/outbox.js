@@ -80,11 +80,27 @@ export function createOutbox({ adapters: { clock }, events, localStore, connecti
             await history.setStatus(transaction, messageKey, status, failureCode);
             if (status === 'sent') {
                 queue.removePayload(transaction, messageKey);
+                await moveAfterReaderNotice(transaction, conversationId, messageKey);
             } else if (getPayloadType(payload).isSilent) {
                 queue.removePayload(transaction, messageKey);
                 await addRefusalNotice(transaction, payload);
             }
         });
+    }
+
+    /**
+     * A message that was written before a new member or key was announced, and sent afterwards, reaches that reader.
+     * It moves after the notice, and the messages that are still queued follow it to keep their order.
+     */
+    async function moveAfterReaderNotice(transaction, conversationId, sentMessageKey) {
+        const message = await history.getMessage(sentMessageKey, transaction);
+        const { lastReaderNoticeSequence = 0 } = await conversations.get(conversationId, transaction);
+        if (message === null || message.sequence >= lastReaderNoticeSequence) {
+            return;
+        }
+        for (const messageKey of [sentMessageKey, ...(await queue.listMessageKeys(transaction, conversationId))]) {
+            await history.moveToEnd(transaction, messageKey);
+        }
     }
 
     async function addRefusalNotice(transaction, { conversation_id: conversationId, payload_type: payloadType }) {

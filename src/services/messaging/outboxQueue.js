@@ -7,7 +7,7 @@ const getPayloadName = messageKey => `outbox/payload/${messageKey}`;
 
 /**
  * The stored form of the outbox: one FIFO of `{messageKey, enqueuedAt}` per conversation, with one record per entry,
- * so that no operation depends on the queue's length. A payload has its own record, which outlives its entry while
+ * so that adding or removing one does not depend on the queue's length. A payload has its own record, which outlives its entry while
  * the message is failed.
  */
 export function createOutboxQueue({ records }) {
@@ -27,6 +27,15 @@ export function createOutboxQueue({ records }) {
             }
             const entry = await records.get(getEntryName(conversationId, range.headIndex));
             return { ...entry, payload: await records.get(getPayloadName(entry.messageKey)) };
+        },
+
+        /** Resolves to the message key of each entry, oldest first. */
+        async listMessageKeys(transaction, conversationId) {
+            const { headIndex, tailIndex } = (await transaction.get(getRangeName(conversationId))) ?? EMPTY_RANGE;
+            const entryNames = Array.from({ length: tailIndex - headIndex }, (_, offset) =>
+                getEntryName(conversationId, headIndex + offset),
+            );
+            return (await transaction.getMany(entryNames)).map(entry => entry.messageKey);
         },
 
         /** Appends `entry`, and resolves to true when the queue was empty. */

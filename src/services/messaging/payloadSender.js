@@ -106,7 +106,7 @@ export function createPayloadSender(dependencies) {
             }
             if (isRoomId(payload.conversation_id)) {
                 // A member removed while this device was offline must not be sealed to, even in a refused frame.
-                await roomSync.waitForPendingFetches();
+                await roomSync.ensureRoomCurrent(payload.conversation_id);
             }
             for (let attemptCount = 0; attemptCount < MAX_SEAL_ATTEMPT_COUNT; attemptCount += 1) {
                 const answer = await sealAndSend(payload);

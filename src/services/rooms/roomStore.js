@@ -140,6 +140,7 @@ export function createRoomStore({ adapters: { crypto }, identity, events, localS
         async addUnseenFormerMember(transaction, room, { accountId, username }) {
             const formerMembers = [...room.formerMembers, { accountId, username, role: 'member' }];
             setRoom(transaction, { ...room, formerMembers });
+            await history.addNotice(transaction, room.id, { kind: 'member_joined', username, isOwn: false });
             await history.addNotice(transaction, room.id, { kind: 'member_left', username, isOwn: false });
         },
 

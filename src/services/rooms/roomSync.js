@@ -19,8 +19,9 @@ export function createRoomSync({ adapters: { clock }, api, events, connection, d
     // Each fetch is stored before the next begins, so an older state never overwrites a newer one.
     const runSerially = pLimit(1);
     const syncTask = createBackgroundTask({ clock, onError, run: () => runSerially(syncRooms) });
-    /** True from a hint until the next sync begins. */
-    let isSyncDue = false;
+    let requestedSyncCount = 0;
+    /** The value of `requestedSyncCount` when the last successful sync began. */
+    let satisfiedSyncCount = 0;
 
     async function closeRoom(roomId) {
         if ((await roomStore.get(roomId))?.isOpen) {
@@ -53,7 +54,7 @@ export function createRoomSync({ adapters: { clock }, api, events, connection, d
     }
 
     async function syncRooms() {
-        isSyncDue = false;
+        const initialRequestedSyncCount = requestedSyncCount;
         const summaries = (await api.listRooms()).filter(summary => isRoomId(summary.id));
         for (const roomId of await roomStore.listOpenRoomIds()) {
             if (!summaries.some(summary => summary.id === roomId)) {
@@ -63,11 +64,12 @@ export function createRoomSync({ adapters: { clock }, api, events, connection, d
         for (const summary of summaries) {
             await syncRoom(summary);
         }
+        satisfiedSyncCount = initialRequestedSyncCount;
         events.emit('joinRequestsChanged');
     }
 
     function scheduleSync() {
-        isSyncDue = true;
+        requestedSyncCount += 1;
         syncTask.trigger();
     }
 
@@ -76,8 +78,8 @@ export function createRoomSync({ adapters: { clock }, api, events, connection, d
 
     return {
         scheduleSync,
-        /** Resolves when every hint received so far has had its fetch, whether or not that succeeded. */
-        waitForPendingFetches: () => runSerially(() => isSyncDue && syncRooms()).catch(onError),
+        /** Resolves when the stored room reflects every hint received so far. Rejects if it cannot be fetched. */
+        ensureRoomCurrent: roomId => runSerially(() => satisfiedSyncCount < requestedSyncCount && fetchRoom(roomId)),
         stop: syncTask.stop,
         refreshRoom: roomId => runSerially(() => fetchRoom(roomId)),
 

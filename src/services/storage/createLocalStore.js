@@ -52,6 +52,7 @@ export async function createLocalStore({ adapters, identity, events }) {
             addNotice: writer.addNotice,
             patchMessage: writer.patchMessage,
             setStatus: writer.setStatus,
+            moveToEnd: writer.moveToEnd,
             addRemovalHook: writer.addRemovalHook,
             deleteMessage: messageKey => records.transact(transaction => writer.removeMessage(transaction, messageKey)),
         },

@@ -33,6 +33,19 @@ describe('a peer’s new key', () => {
         ]);
     });
 
+    test('has its notice before the first message that is sealed to it', async () => {
+        const { alice, bob, chatId } = await fixture.createChat();
+        await fixture.addDevice(bob);
+
+        await alice.sendText(chatId, 'hello');
+        await waitUntil(() => alice.messenger.outbox.isEmpty());
+
+        expect(await alice.listMessages(chatId)).toMatchObject([
+            { content: { kind: 'key_changed' } },
+            { type: 'text' },
+        ]);
+    });
+
     test('has its notice before its first message', async () => {
         const { alice, bob, chatId } = await fixture.createChat();
         const tablet = await fixture.addDevice(bob);
