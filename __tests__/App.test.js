@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MutationObserver, onlineManager } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 
 import AppProviders from '~/pages/root/AppProviders';
@@ -41,9 +42,16 @@ beforeEach(() => {
     };
 });
 
+afterEach(() => onlineManager.setOnline(true));
+
 const findText = text => screen.findByText(text, {}, WAIT_OPTIONS);
 const setAppState = state => act(async () => adapters.appState.setState(state));
 const getStore = () => screen.UNSAFE_getByType(AppProviders).props.store;
+const getQueryClient = () => screen.UNSAFE_getByType(AppProviders).props.queryClient;
+
+/** Runs a mutation that resolves to `variables`, with the app's default options. */
+const runMutation = variables =>
+    new MutationObserver(getQueryClient(), { mutationFn: async () => variables }).mutate(variables);
 
 /** Stores an account with one chat, as an earlier launch would have. */
 async function seedDevice({ isBiometricsEnabled = false } = {}) {
@@ -84,6 +92,23 @@ test('while locked, the view tree and the Redux state hold no message text', asy
 
     expect(screen.queryByText(new RegExp(MESSAGE_TEXT), { includeHiddenElements: true })).toBeNull();
     expect(JSON.stringify(getStore().getState())).not.toContain(MESSAGE_TEXT);
+});
+
+test('a mutation runs while the device is offline', async () => {
+    await launchAndUnlock();
+    onlineManager.setOnline(false);
+
+    await expect(runMutation(MESSAGE_TEXT)).resolves.toBe(MESSAGE_TEXT);
+});
+
+test('a lock empties the mutation cache', async () => {
+    await launchAndUnlock();
+    await runMutation(MESSAGE_TEXT);
+
+    await setAppState('background');
+
+    const mutations = getQueryClient().getMutationCache().getAll();
+    expect(JSON.stringify(mutations.map(mutation => mutation.state))).not.toContain(MESSAGE_TEXT);
 });
 
 test('a result that arrives after the lock does not enter the Redux state', async () => {

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { useMutation } from '@tanstack/react-query';
 
 import AppButton from '~/components/AppButton';
 import AppText from '~/components/AppText';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import { showErrorToast } from '~/components/toast';
 import { getErrorMessage } from '~/global/errors';
 import { SPACING } from '~/global/theme';
 import { useMessenger } from '~/store/hooks';
@@ -13,9 +14,10 @@ import { useConversationContext } from '../ConversationContext';
 export default function FailureNote({ message }) {
     const { attachments, outbox } = useMessenger();
     const { canPost } = useConversationContext();
-    const [retrySend, isRetrying] = useAsyncAction(() =>
-        message.type === 'attachment' ? attachments.retry(message.key) : outbox.retry(message.key),
-    );
+    const resend = useMutation({
+        mutationFn: () => (message.type === 'attachment' ? attachments.retry(message.key) : outbox.retry(message.key)),
+        onError: showErrorToast,
+    });
 
     return (
         <View style={styles.row}>
@@ -28,8 +30,8 @@ export default function FailureNote({ message }) {
                     icon="refresh"
                     variant="secondary"
                     isCompact
-                    isLoading={isRetrying}
-                    onPress={retrySend}
+                    isLoading={resend.isPending}
+                    onPress={() => resend.mutate()}
                 />
             )}
         </View>

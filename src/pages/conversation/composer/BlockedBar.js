@@ -1,5 +1,7 @@
+import { useMutation } from '@tanstack/react-query';
+
 import AppButton from '~/components/AppButton';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import { showErrorToast } from '~/components/toast';
 import { getConversationName } from '~/global/formatting';
 import { useMessenger } from '~/store/hooks';
 
@@ -7,7 +9,10 @@ import FooterBar from './FooterBar';
 
 export default function BlockedBar({ conversation }) {
     const { contacts } = useMessenger();
-    const [unblockContact, isUnblocking] = useAsyncAction(() => contacts.unblock(conversation.peerAccountId));
+    const unblocking = useMutation({
+        mutationFn: () => contacts.unblock(conversation.peerAccountId),
+        onError: showErrorToast,
+    });
 
     return (
         <FooterBar title={`You blocked ${getConversationName(conversation)}`} text="Their messages don’t reach you.">
@@ -15,8 +20,8 @@ export default function BlockedBar({ conversation }) {
                 label="Unblock"
                 variant="secondary"
                 isCompact
-                isLoading={isUnblocking}
-                onPress={unblockContact}
+                isLoading={unblocking.isPending}
+                onPress={() => unblocking.mutate()}
             />
         </FooterBar>
     );

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { useMutation } from '@tanstack/react-query';
 
 import IconButton from '~/components/IconButton';
 import { showErrorToast } from '~/components/toast';
-import { useAsyncAction } from '~/components/useAsyncAction';
 import { SPACING } from '~/global/theme';
 import { normalizeMessageText } from '~/global/validation';
 import { useMessenger } from '~/store/hooks';
@@ -22,11 +22,14 @@ function EditForm({ message }) {
     const limit = useTextLimit(message.conversationId, text);
     const endEdit = () => composer.editDrafts.end(message.conversationId);
 
-    const [saveEdit, isSaving] = useAsyncAction(async () => {
-        if (normalizeMessageText(text) !== originalText) {
-            await composer.edit(message.key, text);
-        }
-        await endEdit();
+    const edit = useMutation({
+        async mutationFn() {
+            if (normalizeMessageText(text) !== originalText) {
+                await composer.edit(message.key, text);
+            }
+            await endEdit();
+        },
+        onError: showErrorToast,
     });
 
     return (
@@ -45,8 +48,8 @@ function EditForm({ message }) {
                     icon="check"
                     label="Save edit"
                     variant="filled"
-                    disabled={limit.isEmpty || limit.isOverLimit || isSaving}
-                    onPress={saveEdit}
+                    disabled={limit.isEmpty || limit.isOverLimit || edit.isPending}
+                    onPress={() => edit.mutate()}
                 />
             </View>
         </View>

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useMutation } from '@tanstack/react-query';
 
 import AppButton from '~/components/AppButton';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import { showErrorToast } from '~/components/toast';
 import { getConversationName } from '~/global/formatting';
 import { useMessenger } from '~/store/hooks';
 
@@ -13,7 +14,10 @@ import FooterBar from './FooterBar';
 export default function RequestBar({ conversation }) {
     const { contacts } = useMessenger();
     const [openDialog, setOpenDialog] = useState(null);
-    const [acceptRequest, isAccepting] = useAsyncAction(() => contacts.acceptRequest(conversation.id));
+    const acceptance = useMutation({
+        mutationFn: () => contacts.acceptRequest(conversation.id),
+        onError: showErrorToast,
+    });
     const closeDialog = () => setOpenDialog(null);
 
     return (
@@ -39,9 +43,9 @@ export default function RequestBar({ conversation }) {
                 <AppButton
                     label="Accept"
                     isCompact
-                    isLoading={isAccepting}
+                    isLoading={acceptance.isPending}
                     style={styles.button}
-                    onPress={acceptRequest}
+                    onPress={() => acceptance.mutate()}
                 />
             </FooterBar>
             <BlockDialog conversation={conversation} isVisible={openDialog === 'block'} onDismiss={closeDialog} />

@@ -1,13 +1,16 @@
+import { useMutation } from '@tanstack/react-query';
+
 import ConfirmDialog from '~/components/ConfirmDialog';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import { showErrorToast } from '~/components/toast';
 import { describeBlocking } from '~/pages/dialogTexts';
 import { useMessenger } from '~/store/hooks';
 
 export default function BlockDialog({ conversation, isVisible, onDismiss }) {
     const { contacts } = useMessenger();
-    const [blockContact, isBlocking] = useAsyncAction(async () => {
-        await contacts.block(conversation.peerAccountId);
-        onDismiss();
+    const blocking = useMutation({
+        mutationFn: () => contacts.block(conversation.peerAccountId),
+        onSuccess: () => onDismiss(),
+        onError: showErrorToast,
     });
 
     return (
@@ -17,8 +20,8 @@ export default function BlockDialog({ conversation, isVisible, onDismiss }) {
             message={describeBlocking(conversation)}
             confirmLabel="Block"
             isDestructive
-            isLoading={isBlocking}
-            onConfirm={blockContact}
+            isLoading={blocking.isPending}
+            onConfirm={() => blocking.mutate()}
             onDismiss={onDismiss}
         />
     );

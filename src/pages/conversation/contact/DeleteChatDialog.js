@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 
 import ConfirmDialog from '~/components/ConfirmDialog';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import { showErrorToast } from '~/components/toast';
 import { DELETE_CHAT_DIALOG } from '~/pages/dialogTexts';
 import { useMessenger } from '~/store/hooks';
 
 export default function DeleteChatDialog({ conversation, isVisible, onDismiss }) {
     const navigation = useNavigation();
     const { conversations } = useMessenger();
-    const [deleteChat, isDeleting] = useAsyncAction(async () => {
-        await conversations.remove(conversation.id);
-        navigation.popToTop();
+    const deletion = useMutation({
+        mutationFn: () => conversations.remove(conversation.id),
+        onSuccess: () => navigation.popToTop(),
+        onError: showErrorToast,
     });
 
     return (
@@ -18,8 +20,8 @@ export default function DeleteChatDialog({ conversation, isVisible, onDismiss })
             isVisible={isVisible}
             {...DELETE_CHAT_DIALOG}
             isDestructive
-            isLoading={isDeleting}
-            onConfirm={deleteChat}
+            isLoading={deletion.isPending}
+            onConfirm={() => deletion.mutate()}
             onDismiss={onDismiss}
         />
     );

@@ -1,8 +1,9 @@
 import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 
 import ConfirmDialog from '~/components/ConfirmDialog';
 import TextField from '~/components/TextField';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import { showErrorToast } from '~/components/toast';
 import { ROOM_NAME_MAX_LENGTH } from '~/global/limits';
 import { countGraphemes, normalizeRoomName } from '~/global/validation';
 import { useMessenger } from '~/store/hooks';
@@ -14,19 +15,24 @@ export default function NicknameDialog({ conversation, onDismiss }) {
     const nickname = normalizeRoomName(text);
     const isTooLong = countGraphemes(nickname) > ROOM_NAME_MAX_LENGTH;
 
-    const [saveNickname, isSaving] = useAsyncAction(async () => {
-        if (!isTooLong) {
-            await conversations.update(conversation.id, { nickname: nickname || null });
-            onDismiss();
-        }
+    const change = useMutation({
+        mutationFn: () => conversations.update(conversation.id, { nickname: nickname || null }),
+        onSuccess: () => onDismiss(),
+        onError: showErrorToast,
     });
+
+    function saveNickname() {
+        if (!isTooLong) {
+            change.mutate();
+        }
+    }
 
     return (
         <ConfirmDialog
             isVisible
             title="Set a nickname"
             confirmLabel="Save"
-            isLoading={isSaving}
+            isLoading={change.isPending}
             onConfirm={saveNickname}
             onDismiss={onDismiss}
         >

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
 
@@ -11,9 +12,8 @@ import Header from '~/components/Header';
 import LoadingState from '~/components/LoadingState';
 import Screen from '~/components/Screen';
 import SearchField from '~/components/SearchField';
-import { showToast } from '~/components/toast';
+import { showErrorToast, showToast } from '~/components/toast';
 import { useAppTheme } from '~/components/useAppTheme';
-import { useAsyncAction } from '~/components/useAsyncAction';
 import { formatCount, getConversationName } from '~/global/formatting';
 import { SPACING } from '~/global/theme';
 import { foldText } from '~/services/search/matching';
@@ -76,18 +76,23 @@ function ForwardForm({ message }) {
         );
     }
 
-    const [forwardMessage, isForwarding] = useAsyncAction(async () => {
-        for (const conversationId of selectedIds) {
-            await (message.type === 'attachment'
-                ? attachments.forward(message.key, conversationId)
-                : composer.sendText(conversationId, { text: message.content.text, isForwarded: true }));
-            // After a later failure, a second attempt must not send to this chat again.
-            toggleTarget(conversationId);
-        }
-        showToast(`Forwarded to ${formatCount(selectedIds.length, 'chat')}`);
-        if (navigation.isFocused()) {
-            navigation.goBack();
-        }
+    const forwarding = useMutation({
+        async mutationFn(conversationIds) {
+            for (const conversationId of conversationIds) {
+                await (message.type === 'attachment'
+                    ? attachments.forward(message.key, conversationId)
+                    : composer.sendText(conversationId, { text: message.content.text, isForwarded: true }));
+                // After a later failure, a second attempt must not send to this chat again.
+                toggleTarget(conversationId);
+            }
+        },
+        onSuccess(_result, conversationIds) {
+            showToast(`Forwarded to ${formatCount(conversationIds.length, 'chat')}`);
+            if (navigation.isFocused()) {
+                navigation.goBack();
+            }
+        },
+        onError: showErrorToast,
     });
 
     return (
@@ -123,8 +128,8 @@ function ForwardForm({ message }) {
                 <AppButton
                     label={selectedIds.length > 1 ? `Send to ${selectedIds.length} chats` : 'Send'}
                     disabled={selectedIds.length === 0}
-                    isLoading={isForwarding}
-                    onPress={forwardMessage}
+                    isLoading={forwarding.isPending}
+                    onPress={() => forwarding.mutate(selectedIds)}
                 />
             </View>
         </KeyboardAvoidingView>

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useMutation } from '@tanstack/react-query';
 
 import ConfirmDialog from '~/components/ConfirmDialog';
 import TextField from '~/components/TextField';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import { showErrorToast } from '~/components/toast';
 import { useMessenger } from '~/store/hooks';
 
 import { findLastEmoji } from '../bubble/textAnalysis';
@@ -22,21 +23,19 @@ export default function CustomReactionDialog({ message, onDismiss }) {
         setError(text && !lastEmoji ? NO_EMOJI_TEXT : null);
     }
 
-    const [sendReaction, isSending] = useAsyncAction(async () => {
-        if (!emoji) {
-            setError(NO_EMOJI_TEXT);
-            return;
-        }
-        await composer.react(message.key, emoji);
-        onDismiss();
+    const reaction = useMutation({
+        mutationFn: () => composer.react(message.key, emoji),
+        onSuccess: () => onDismiss(),
+        onError: showErrorToast,
     });
+    const sendReaction = () => (emoji ? reaction.mutate() : setError(NO_EMOJI_TEXT));
 
     return (
         <ConfirmDialog
             isVisible
             title="React with any emoji"
             confirmLabel="React"
-            isLoading={isSending}
+            isLoading={reaction.isPending}
             onConfirm={sendReaction}
             onDismiss={onDismiss}
         >

@@ -1,5 +1,7 @@
+import { useMutation } from '@tanstack/react-query';
+
 import ConfirmDialog from '~/components/ConfirmDialog';
-import { useAsyncAction } from '~/components/useAsyncAction';
+import { showErrorToast } from '~/components/toast';
 import { useMessenger } from '~/store/hooks';
 
 const LOCAL_TEXTS = {
@@ -14,9 +16,11 @@ const EVERYONE_TEXTS = {
 
 export default function DeleteMessageDialog({ message, isForEveryone = false, isVisible, onDismiss }) {
     const { composer, history } = useMessenger();
-    const [deleteMessage, isDeleting] = useAsyncAction(async () => {
-        await (isForEveryone ? composer.deleteForEveryone(message.key) : history.deleteMessage(message.key));
-        onDismiss();
+    const deletion = useMutation({
+        mutationFn: () =>
+            isForEveryone ? composer.deleteForEveryone(message.key) : history.deleteMessage(message.key),
+        onSuccess: () => onDismiss(),
+        onError: showErrorToast,
     });
 
     return (
@@ -25,8 +29,8 @@ export default function DeleteMessageDialog({ message, isForEveryone = false, is
             isVisible={isVisible}
             confirmLabel="Delete"
             isDestructive
-            isLoading={isDeleting}
-            onConfirm={deleteMessage}
+            isLoading={deletion.isPending}
+            onConfirm={() => deletion.mutate()}
             onDismiss={onDismiss}
         />
     );
