@@ -1,7 +1,7 @@
 // States that need a slow or broken device, or a slow server.
 import { getMessage } from '../../e2e/support/conversation';
 import { startChatWithPeer, test } from '../../e2e/support/peers';
-import { capture, expect, getButton, getText, openChat, openSetting, unlock } from './support';
+import { capture, expect, getButton, getText, openChat, openSetting, unlock, waitForChats } from './support';
 
 const MESSAGE_TEXT = 'Stored before the failure';
 
@@ -48,6 +48,23 @@ test('start-up failure', async ({ openDevice }) => {
     });
     await device.launch();
     await expectAndCapture(device, 'Tacet couldn’t start', 'start-up-failed');
+});
+
+test('render error', async ({ openSignedUpDevice }) => {
+    const device = await openSignedUpDevice('river_owl');
+    // Settings reads the version while it renders.
+    await device.page.evaluate(() => {
+        Object.defineProperty(window.preview.adapters.config, 'appVersion', {
+            get() {
+                throw new Error('Version read failed');
+            },
+        });
+    });
+    await getButton(device, 'Settings').click();
+    await expectAndCapture(device, 'Your chats are safe on this device.', 'render-failed');
+
+    await getButton(device, 'Retry').click();
+    await waitForChats(device);
 });
 
 test('unreadable chat list', async ({ openSignedUpDevice, openPeer }) => {
