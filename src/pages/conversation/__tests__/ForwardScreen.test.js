@@ -28,6 +28,18 @@ test('the text goes to each selected chat, marked as forwarded', async () => {
     );
 });
 
+test('a double tap on Send forwards once', async () => {
+    const { fixture } = await renderForward({ grey_heron: {} });
+    fireEvent.press(screen.getByRole('checkbox', { name: 'grey_heron' }));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+    await screen.findByText('Forwarded to 1 chat');
+    await fixture.waitForWrites();
+
+    expect(fixture.queuedPayloads).toHaveLength(1);
+});
+
 test('closed chats and message requests are not offered', async () => {
     await renderForward({ grey_heron: { closedReason: 'account_deleted' }, barn_owl: { isRequest: true } });
 

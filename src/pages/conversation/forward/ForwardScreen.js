@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
 
@@ -55,6 +55,7 @@ export default function ForwardScreen({ route }) {
 function ForwardForm({ message }) {
     const navigation = useNavigation();
     const { colors } = useAppTheme();
+    const queryClient = useQueryClient();
     const { attachments, composer } = useMessenger();
     const conversations = useSelector(selectListedConversations);
     const blockedAccountIds = useBlockedAccountIds();
@@ -76,7 +77,9 @@ function ForwardForm({ message }) {
         );
     }
 
+    const mutationKey = ['forward', message.key];
     const forwarding = useMutation({
+        mutationKey,
         async mutationFn(conversationIds) {
             for (const conversationId of conversationIds) {
                 await (message.type === 'attachment'
@@ -94,6 +97,13 @@ function ForwardForm({ message }) {
         },
         onError: showErrorToast,
     });
+
+    function forwardMessage() {
+        // `isPending` disables the button only in a later task, which a second tap can precede.
+        if (queryClient.isMutating({ mutationKey }) === 0) {
+            forwarding.mutate(selectedIds);
+        }
+    }
 
     return (
         <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.form}>
@@ -129,7 +139,7 @@ function ForwardForm({ message }) {
                     label={selectedIds.length > 1 ? `Send to ${selectedIds.length} chats` : 'Send'}
                     disabled={selectedIds.length === 0}
                     isLoading={forwarding.isPending}
-                    onPress={() => forwarding.mutate(selectedIds)}
+                    onPress={forwardMessage}
                 />
             </View>
         </KeyboardAvoidingView>
