@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { AppError } from '~/global/errors';
+
 import { fillFields, pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen, TEST_IDENTITY } from '../../../../dev/testing/renderScreen';
 import {
@@ -41,9 +43,13 @@ function renderRoomScreen(
         setCodePhrase: createAction(),
         leave: createAction(),
     };
+    const contacts = {
+        refresh: () => Promise.reject(new AppError('network_unreachable')),
+        startChat: jest.fn(async () => 'direct-chat'),
+    };
     return renderScreen(Screen, {
         params: { conversationId: ROOM_ID },
-        messenger: { rooms },
+        messenger: { rooms, contacts },
         preloadedState: createConversationsState([createRoomConversation({ closedReason, room: { role } })]),
     });
 }
@@ -82,6 +88,17 @@ describe('Room settings', () => {
         await pressControl(label);
 
         expect(messenger.rooms[methodName]).toHaveBeenCalledWith(ROOM_ID, 'account-marsh_fox');
+    });
+
+    test('Send a message starts the chat with a member while offline', async () => {
+        const { messenger } = renderRoomScreen(RoomSettingsScreen);
+
+        await pressControl(/marsh_fox/);
+        await pressControl('Send a message');
+
+        expect(messenger.contacts.startChat).toHaveBeenCalledWith(
+            expect.objectContaining({ accountId: 'account-marsh_fox' }),
+        );
     });
 
     test('Copy ID copies the room ID', async () => {

@@ -20,8 +20,7 @@ export default function MemberMenu({ room, member, onDismiss }) {
     });
 
     async function startChat() {
-        const contact = await contacts.refresh(member.accountId);
-        openConversation(navigation, await contacts.startChat(contact));
+        openConversation(navigation, await contacts.startChat(member));
     }
 
     function confirmPromotion() {
