@@ -1,5 +1,6 @@
 export default {
     store_too_new: 'Your chats were saved by a newer version of Tacet. Update the app to open them.',
+    store_closed: 'Tacet locked before that finished. Check whether it worked.',
     conversation_closed: 'You can no longer send messages in this chat.',
     message_empty: 'Type a message first.',
     message_too_long: 'This message is too long. Shorten it, or send it in parts.',

@@ -1,6 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 
+import { AppError } from '~/global/errors';
+
 import { createRecordCipher } from './recordCipher';
 import { createTransaction } from './transaction';
 
@@ -23,7 +25,7 @@ export function createRecords({ database, crypto, storageKey }) {
 
     function assertOpen() {
         if (isClosed) {
-            throw new Error('The record store is closed');
+            throw new AppError('store_closed');
         }
     }
 

@@ -121,6 +121,14 @@ test('a closed store reads nothing', async () => {
     await expect(records.get('draft')).rejects.toThrow('closed');
 });
 
+test('a transaction after the lock fails with a code that has its own text', async () => {
+    const { records } = createFixture();
+
+    await records.close();
+
+    await expect(setRecord(records, 'draft', 'unsent')).rejects.toMatchObject({ code: 'store_closed' });
+});
+
 test('a store from a later schema version is refused', async () => {
     const { records } = createFixture();
     await setRecord(records, 'schema-version', SCHEMA_VERSION + 1);
