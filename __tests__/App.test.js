@@ -51,7 +51,7 @@ const getQueryClient = () => screen.UNSAFE_getByType(AppProviders).props.queryCl
 
 /** Runs a mutation that resolves to `variables`, with the app's default options. */
 const runMutation = variables =>
-    new MutationObserver(getQueryClient(), { mutationFn: async () => variables }).mutate(variables);
+    act(() => new MutationObserver(getQueryClient(), { mutationFn: async () => variables }).mutate(variables));
 
 /** Stores an account with one chat, as an earlier launch would have. */
 async function seedDevice({ isBiometricsEnabled = false } = {}) {
@@ -98,7 +98,7 @@ test('a mutation runs while the device is offline', async () => {
     await launchAndUnlock();
     onlineManager.setOnline(false);
 
-    await expect(runMutation(MESSAGE_TEXT)).resolves.toBe(MESSAGE_TEXT);
+    expect(await runMutation(MESSAGE_TEXT)).toBe(MESSAGE_TEXT);
 });
 
 test('a lock empties the mutation cache', async () => {
