@@ -157,6 +157,7 @@ fn create_api_server(
             .wrap(middleware::create_default_headers())
             .wrap(middleware::create_cors(&config.cors_origins))
             .wrap(from_fn(middleware::record_request))
+            .wrap(from_fn(middleware::delay_refusal))
     })
     .workers(worker_count)
     .max_connections(MAX_CONNECTIONS_PER_WORKER)

@@ -1,11 +1,11 @@
 use std::io::ErrorKind;
-use std::time::Instant;
+use std::time::{Duration, Instant};
 
 use actix_cors::Cors;
 use actix_web::body::MessageBody;
 use actix_web::dev::{Payload, ServiceRequest, ServiceResponse};
 use actix_web::error::PayloadError;
-use actix_web::http::{Method, header};
+use actix_web::http::{Method, StatusCode, header};
 use actix_web::middleware::{DefaultHeaders, Next};
 use actix_web::web::Data;
 use actix_web::{HttpMessage, Result};
@@ -16,6 +16,10 @@ use crate::state::AppState;
 
 const ROUTED_METHODS: [Method; 4] = [Method::GET, Method::POST, Method::PUT, Method::DELETE];
 const CORS_MAX_AGE_SECONDS: usize = 3600;
+
+/// Too short for a user to notice.
+const REFUSAL_DELAY: Duration = Duration::from_millis(100);
+const DELAYED_STATUSES: [StatusCode; 2] = [StatusCode::UNAUTHORIZED, StatusCode::TOO_MANY_REQUESTS];
 
 /// Only browsers enforce CORS; the phone app needs no entry in `origins`.
 pub fn create_cors(origins: &[String]) -> Cors {
@@ -65,6 +69,19 @@ pub async fn record_request(
     Ok(response)
 }
 
+/// Limits a connection to ten refused credentials or rate-limited requests per second. These answers
+/// are so cheap that a client which retries at once would otherwise occupy every worker thread.
+pub async fn delay_refusal(
+    request: ServiceRequest,
+    next: Next<impl MessageBody>,
+) -> Result<ServiceResponse<impl MessageBody>> {
+    let response = next.call(request).await?;
+    if DELAYED_STATUSES.contains(&response.status()) {
+        tokio::time::sleep(REFUSAL_DELAY).await;
+    }
+    Ok(response)
+}
+
 /// Fails a request body that delivers no chunk for `body_stall_timeout`. Actix has no such timeout.
 pub async fn enforce_body_stall_timeout(
     state: Data<AppState>,
@@ -83,4 +100,40 @@ pub async fn enforce_body_stall_timeout(
         request.set_payload(Payload::from(body.fuse().boxed_local()));
     }
     next.call(request).await
+}
+
+#[cfg(test)]
+mod tests {
+    use actix_web::middleware::from_fn;
+    use actix_web::test::{TestRequest, call_service, init_service};
+    use actix_web::{App, HttpResponse, web};
+    use tokio::time::Instant;
+
+    use super::*;
+
+    /// Returns how far the paused clock advances before an answer with `status` is passed on.
+    async fn measure_delay(status: StatusCode) -> Duration {
+        tokio::time::pause();
+        let handler = web::to(move || async move { HttpResponse::new(status) });
+        let app = App::new().default_service(handler);
+        let service = init_service(app.wrap(from_fn(delay_refusal))).await;
+        let start_time = Instant::now();
+        call_service(&service, TestRequest::default().to_request()).await;
+        start_time.elapsed()
+    }
+
+    #[actix_web::test]
+    async fn refused_credentials_are_answered_after_the_delay() {
+        assert!(measure_delay(StatusCode::UNAUTHORIZED).await >= REFUSAL_DELAY);
+    }
+
+    #[actix_web::test]
+    async fn a_rate_limited_request_is_answered_after_the_delay() {
+        assert!(measure_delay(StatusCode::TOO_MANY_REQUESTS).await >= REFUSAL_DELAY);
+    }
+
+    #[actix_web::test]
+    async fn a_successful_request_is_answered_without_delay() {
+        assert_eq!(measure_delay(StatusCode::OK).await, Duration::ZERO);
+    }
 }
