@@ -2,7 +2,7 @@
 
 use std::fmt::Display;
 use std::net::{Ipv4Addr, SocketAddr};
-use std::num::{NonZeroU32, NonZeroU64, NonZeroUsize};
+use std::num::{NonZeroU32, NonZeroUsize};
 use std::path::PathBuf;
 use std::str::FromStr;
 use std::time::Duration;
@@ -16,10 +16,12 @@ use crate::database;
 
 const DEFAULT_LISTEN_ADDRESS: (Ipv4Addr, u16) = (Ipv4Addr::LOCALHOST, 8470);
 const DEFAULT_ATTACHMENT_QUOTA_BYTES: i64 = 2 * 1024 * 1024 * 1024;
-/// With these, a node opens at most 24 connections for HTTP and 20 for delivery and jobs, so two
+/// With these, a node opens at most 24 connections for HTTP and 21 for delivery and jobs, so two
 /// nodes fit PostgreSQL's default `max_connections` of 100.
 const MAX_DEFAULT_WORKER_COUNT: usize = 8;
 const DEFAULT_CONNECTIONS_PER_WORKER: u32 = 3;
+/// With hashes on half of the CPUs, a sign-in flood raises the p99 latency of messages.
+const CPUS_PER_HASH: usize = 4;
 
 #[derive(Clone)]
 pub struct Config {
@@ -33,6 +35,7 @@ pub struct Config {
     pub worker_count: usize,
     pub hash_concurrency: usize,
     pub body_stall_timeout: Duration,
+    pub ping_interval: Duration,
     pub attachment_directory: PathBuf,
     pub attachment_quota_bytes: i64,
     pub rates: RateConfig,
@@ -84,12 +87,9 @@ impl Config {
                 .map_or(cpu_count.min(MAX_DEFAULT_WORKER_COUNT), NonZeroUsize::get),
             hash_concurrency: variables
                 .parse("TACET_HASH_CONCURRENCY")?
-                .map_or(cpu_count.div_ceil(2), NonZeroUsize::get),
-            body_stall_timeout: Duration::from_secs(
-                variables
-                    .parse("TACET_BODY_STALL_TIMEOUT_SECONDS")?
-                    .map_or(30, NonZeroU64::get),
-            ),
+                .map_or(cpu_count.div_ceil(CPUS_PER_HASH), NonZeroUsize::get),
+            body_stall_timeout: variables.parse_seconds("TACET_BODY_STALL_TIMEOUT_SECONDS", 30)?,
+            ping_interval: variables.parse_seconds("TACET_PING_INTERVAL_SECONDS", 45)?,
             attachment_directory: variables
                 .parse("TACET_ATTACHMENT_DIRECTORY")?
                 .unwrap_or_else(|| "attachments".into()),
@@ -151,6 +151,11 @@ impl Variables<'_> {
             .filter(|item| !item.is_empty())
             .map(|item| parse_value(name, item))
             .collect()
+    }
+
+    fn parse_seconds(&self, name: &str, default: u32) -> Result<Duration> {
+        let seconds = self.parse(name)?.map_or(default, NonZeroU32::get);
+        Ok(Duration::from_secs(seconds.into()))
     }
 
     fn parse_rate(&self, name: &str, default_rate: u32) -> Result<NonZeroU32> {

@@ -4,7 +4,6 @@ use std::io::ErrorKind;
 use std::num::NonZeroU32;
 use std::ops::ControlFlow::{self, Break, Continue};
 use std::sync::Arc;
-use std::time::Duration;
 
 use actix_ws::{AggregatedMessage, AggregatedMessageStream, ProtocolError, Session};
 use tokio::sync::{OwnedSemaphorePermit, Semaphore};
@@ -21,9 +20,6 @@ use super::presence::PresenceJob;
 use super::send::{PendingSend, validate_send};
 use super::send_writer::SendJob;
 use super::websocket::finish_write;
-
-/// A socket that is silent for one whole interval is pinged, and closed after a second one.
-const IDLE_CHECK_INTERVAL: Duration = Duration::from_secs(45);
 
 /// The socket is not read while its unanswered frames add up to the budget. Each counts as at least
 /// the minimum, which also bounds their number.
@@ -58,8 +54,8 @@ impl<'a> Connection<'a> {
     }
 
     pub async fn run(&mut self, mut stream: AggregatedMessageStream) -> Option<CloseReason> {
-        let mut idle_checks =
-            interval_at(Instant::now() + IDLE_CHECK_INTERVAL, IDLE_CHECK_INTERVAL);
+        let ping_interval = self.delivery.state.config.ping_interval;
+        let mut idle_checks = interval_at(Instant::now() + ping_interval, ping_interval);
         idle_checks.set_missed_tick_behavior(MissedTickBehavior::Delay);
         loop {
             // Output goes first: a client that reads nothing cannot make its replies pile up.
@@ -91,6 +87,7 @@ impl<'a> Connection<'a> {
         }
     }
 
+    /// A socket that is silent for one whole interval is pinged, and closed after a second one.
     async fn check_idle_time(&mut self) -> Step {
         self.idle_check_count += 1;
         match self.idle_check_count {
@@ -186,12 +183,14 @@ impl<'a> Connection<'a> {
         let Some(input) = validate_send(identity, frame) else {
             return pending_send.refuse_send(SendErrorCode::InvalidRequest);
         };
-        let writers = match input.peer_account_id {
-            Some(_) => &self.delivery.direct_sends,
-            None if input.envelope_ids.len() <= MAX_SMALL_ROOM_ENVELOPE_COUNT => {
-                &self.delivery.small_room_sends
-            }
-            None => &self.delivery.large_room_sends,
+        let writers = if input.envelope_ids.len() > MAX_SMALL_ROOM_ENVELOPE_COUNT {
+            &self.delivery.large_room_sends
+        } else if input.attachment_id.is_some() {
+            &self.delivery.attachment_sends
+        } else if input.peer_account_id.is_some() {
+            &self.delivery.direct_sends
+        } else {
+            &self.delivery.small_room_sends
         };
         writers.submit_job(
             identity.key_id,

@@ -12,7 +12,6 @@ mod batch;
 mod cleanup;
 mod connection;
 mod frames;
-mod key_set_reporter;
 mod listener;
 mod mailbox;
 mod maintenance;
@@ -20,17 +19,21 @@ mod notices;
 mod pools;
 mod presence;
 mod queue_limit;
+mod refusal_reporter;
 mod registry;
 mod send;
+mod send_store;
 mod send_writer;
 mod socket;
 mod websocket;
 mod window;
 
+use std::io;
 use std::sync::Arc;
 use std::time::Duration;
 
 use actix_web::web::Data;
+use futures_util::future::join;
 use sqlx::PgPool;
 use tokio::time::timeout;
 use tokio_util::sync::CancellationToken;
@@ -52,18 +55,18 @@ use ack_writer::{AckJob, AckWriter};
 use authenticator::{AuthenticationJob, Authenticator, SessionChecker};
 use backlog_reader::BacklogReader;
 use batch::{BatchQueue, BatchWorkers};
-use key_set_reporter::KeySetReporter;
 use mailbox::Mailbox;
 use presence::{PresenceJob, PresenceWriter};
 use queue_limit::QueueCounter;
+use refusal_reporter::RefusalReporter;
 use registry::Registry;
 use send_writer::{SendJob, SendWriter};
 
 /// Workers for each of direct sends, large room sends, acks and backlog reads. While one commits, the
 /// other prepares its batch.
 const SHARD_COUNT: usize = 2;
-/// The four sharded handlers, and six with one worker each.
-const WORKER_COUNT: usize = 4 * SHARD_COUNT + 6;
+/// Without the direct writers: three sharded handlers, and seven with one worker each.
+const WORKER_COUNT: usize = 3 * SHARD_COUNT + 7;
 const STOP_TIMEOUT: Duration = Duration::from_secs(4);
 
 /// One node's delivery state. The `/socket` handler receives it as `Data<Delivery>`.
@@ -74,11 +77,14 @@ pub struct Delivery {
     session_checks: BatchQueue<Arc<Mailbox>>,
     direct_sends: BatchQueue<SendJob>,
     small_room_sends: BatchQueue<SendJob>,
+    /// These take several round trips.
+    attachment_sends: BatchQueue<SendJob>,
     /// One of these takes milliseconds, so they have their own writers and delay no other send.
     large_room_sends: BatchQueue<SendJob>,
     acks: BatchQueue<AckJob>,
     backlog_reads: BatchQueue<Arc<Mailbox>>,
     presence_updates: BatchQueue<PresenceJob>,
+    direct_writers: BatchWorkers,
     workers: BatchWorkers,
     socket_tasks: TaskTracker,
     shutdown: CancellationToken,
@@ -89,7 +95,7 @@ impl Delivery {
     pub async fn start(state: Data<AppState>) -> sqlx::Result<Data<Self>> {
         let background_pool = pools::create_background_pool(&state.config.database);
         let listener = listener::connect_listener(&background_pool).await?;
-        let delivery = Data::new(Self::start_workers(state));
+        let delivery = Data::new(Self::start_workers(state)?);
         delivery.spawn_until_shutdown(listener::run_listener(
             delivery.clone(),
             background_pool.clone(),
@@ -108,24 +114,25 @@ impl Delivery {
         self.socket_tasks.close();
         // A client that has stopped reading can hold its task until the write timeout.
         let _ = timeout(STOP_TIMEOUT, self.socket_tasks.wait()).await;
-        if timeout(STOP_TIMEOUT, self.workers.stop_workers())
-            .await
-            .is_err()
-        {
+        let stop_workers = join(
+            self.direct_writers.stop_workers(),
+            self.workers.stop_workers(),
+        );
+        if timeout(STOP_TIMEOUT, stop_workers).await.is_err() {
             tracing::warn!("stopped with uncommitted jobs; their clients will repeat them");
         }
     }
 
-    fn start_workers(state: Data<AppState>) -> Self {
-        let workers = BatchWorkers::new(pools::create_batch_pool(
-            &state.config.database,
-            WORKER_COUNT,
-        ));
+    fn start_workers(state: Data<AppState>) -> io::Result<Self> {
+        let database = &state.config.database;
+        let workers = BatchWorkers::new(pools::create_batch_pool(database, WORKER_COUNT));
+        let direct_pool = pools::create_batch_pool(database, SHARD_COUNT);
+        let direct_writers = BatchWorkers::with_own_thread("direct-writers", direct_pool)?;
         let registry = Arc::new(Registry::new(Uuid::new_v4()));
         let send_writer = SendWriter {
             state: state.clone(),
             registry: registry.clone(),
-            key_set_reports: Arc::new(workers.start_workers(1, KeySetReporter)),
+            refusals: Arc::new(workers.start_workers(1, RefusalReporter)),
             queue_samples: Arc::new(workers.start_workers(1, QueueCounter)),
         };
         let ack_writer = AckWriter {
@@ -135,21 +142,23 @@ impl Delivery {
         let presence_writer = PresenceWriter {
             state: state.clone(),
         };
-        Self {
+        Ok(Self {
             authentications: workers.start_workers(1, Authenticator),
             session_checks: workers.start_workers(1, SessionChecker),
-            direct_sends: workers.start_workers(SHARD_COUNT, send_writer.clone()),
+            direct_sends: direct_writers.start_workers(SHARD_COUNT, send_writer.clone()),
             small_room_sends: workers.start_workers(1, send_writer.clone()),
+            attachment_sends: workers.start_workers(1, send_writer.clone()),
             large_room_sends: workers.start_workers(SHARD_COUNT, send_writer),
             acks: workers.start_workers(SHARD_COUNT, ack_writer),
             backlog_reads: workers.start_workers(SHARD_COUNT, BacklogReader),
             presence_updates: workers.start_workers(1, presence_writer),
             state,
             registry,
+            direct_writers,
             workers,
             socket_tasks: TaskTracker::new(),
             shutdown: CancellationToken::new(),
-        }
+        })
     }
 
     fn start_maintenance(&self, pool: PgPool) {

@@ -5,15 +5,14 @@ use std::sync::Arc;
 use actix_web::web::Data;
 use chrono::{DateTime, SubsecRound, Utc};
 use sqlx::PgConnection;
-use uuid::Uuid;
 
 use super::batch::{BatchHandler, BatchQueue};
-use super::frames::{CloseReason, EnvelopeFrame, SendErrorCode, ServerFrame};
-use super::key_set_reporter::KeySetJob;
-use super::notices::{NOTICE_CHANNEL, encode_queued_notices};
+use super::frames::{EnvelopeFrame, SendErrorCode, ServerFrame};
 use super::queue_limit::{QueueSample, should_sample_envelope};
+use super::refusal_reporter::RefusalJob;
 use super::registry::Registry;
 use super::send::{PendingSend, SendInput};
+use super::send_store::{Refusal, SendBatch, SendOutcome};
 use crate::state::AppState;
 
 /// The weight of a row apart from its ciphertext.
@@ -24,30 +23,11 @@ pub struct SendJob {
     pub input: SendInput,
 }
 
-/// Why `store_sends.sql` stored nothing for a send.
-#[derive(Clone, Copy, Debug, sqlx::Type)]
-#[sqlx(type_name = "text", rename_all = "snake_case")]
-enum Refusal {
-    SenderRevoked,
-    NotAMember,
-    AccountNotFound,
-    KeySetMismatch,
-    QueueFull,
-    AttachmentNotFound,
-}
-
-struct SendOutcome {
-    sequence: i64,
-    refusal: Option<Refusal>,
-    /// Parallel to the send's envelopes; `None` for one that a block or a full queue dropped.
-    recipient_account_ids: Vec<Option<Uuid>>,
-}
-
 #[derive(Clone)]
 pub struct SendWriter {
     pub state: Data<AppState>,
     pub registry: Arc<Registry>,
-    pub key_set_reports: Arc<BatchQueue<KeySetJob>>,
+    pub refusals: Arc<BatchQueue<RefusalJob>>,
     pub queue_samples: Arc<BatchQueue<QueueSample>>,
 }
 
@@ -72,18 +52,12 @@ impl BatchHandler for SendWriter {
         jobs: &[SendJob],
     ) -> sqlx::Result<()> {
         let sent_at = self.state.clock.now().trunc_subsecs(3);
-        let inputs: Vec<&SendInput> = jobs.iter().map(|job| &job.input).collect();
-        let key_ids = inputs.iter().flat_map(|input| &input.recipient_key_ids);
-        let outcomes = sqlx::query_file_as!(
-            SendOutcome,
-            "src/delivery/sql/store_sends.sql",
-            &inputs as &[&SendInput],
+        let batch = SendBatch {
+            inputs: jobs.iter().map(|job| &job.input).collect(),
             sent_at,
-            NOTICE_CHANNEL,
-            &encode_queued_notices(self.registry.node_id, key_ids.copied()),
-        )
-        .fetch_all(connection)
-        .await?;
+            node_id: self.registry.node_id,
+        };
+        let outcomes = batch.store_sends(connection).await?;
 
         for (job, outcome) in jobs.iter().zip(outcomes) {
             if let Some(refusal) = outcome.refusal {
@@ -115,10 +89,7 @@ impl SendWriter {
             .sender
             .record_conversation(input.conversation_id);
 
-        for (index, &account_id) in outcome.recipient_account_ids.iter().enumerate() {
-            if account_id.is_none() {
-                continue;
-            }
+        for index in outcome.list_stored_indexes() {
             let recipient_key_id = input.recipient_key_ids[index];
             if should_sample_envelope() {
                 let sample = QueueSample {
@@ -140,25 +111,13 @@ impl SendWriter {
     }
 
     fn refuse_job(&self, job: &SendJob, refusal: Refusal) {
-        let pending_send = &job.pending_send;
-        match refusal {
-            Refusal::SenderRevoked => pending_send.sender.close_socket(CloseReason::Revoked),
-            Refusal::NotAMember => pending_send.refuse_send(SendErrorCode::NotAMember),
-            Refusal::AccountNotFound => pending_send.refuse_send(SendErrorCode::AccountNotFound),
-            Refusal::QueueFull => pending_send.refuse_send(SendErrorCode::QueueFull),
-            Refusal::AttachmentNotFound => {
-                pending_send.refuse_send(SendErrorCode::AttachmentNotFound)
-            }
-            Refusal::KeySetMismatch => {
-                let report = KeySetJob {
-                    pending_send: pending_send.clone(),
-                    conversation_id: job.input.conversation_id,
-                    peer_account_id: job.input.peer_account_id,
-                };
-                self.key_set_reports
-                    .submit_job(report.conversation_id, report);
-            }
-        }
+        let report = RefusalJob {
+            pending_send: job.pending_send.clone(),
+            conversation_id: job.input.conversation_id,
+            peer_account_id: job.input.peer_account_id,
+            refusal,
+        };
+        self.refusals.submit_job(report.conversation_id, report);
     }
 }
 

@@ -66,3 +66,15 @@ pub async fn finish_write(
         Ok(Err(Closed)) | Err(_) => Break(None),
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use std::future::pending;
+
+    use super::*;
+
+    #[tokio::test(start_paused = true)]
+    async fn a_write_that_never_finishes_ends_the_connection() {
+        assert!(matches!(finish_write(pending()).await, Break(None)));
+    }
+}

@@ -1,5 +1,6 @@
 -- Checks and stores a batch of sends in one round trip, and returns one row per send.
 -- $1: the sends. $2: the current time. $3: the NOTIFY channel. $4: the NOTIFY payloads.
+-- $5: the ordinalities of the sends whose attachment was not found.
 -- OFFSET 0 keeps a subquery as an index probe per row, whatever the table statistics say.
 WITH checked_sends AS MATERIALIZED (
     SELECT
@@ -7,31 +8,19 @@ WITH checked_sends AS MATERIALIZED (
         nextval('envelope_sequence') AS sequence,
         key_set.recipient_account_ids,
         CASE
-            WHEN key_set.has_sending_key IS NOT TRUE THEN
-                CASE
-                    WHEN (SELECT NOT revoked FROM device_keys WHERE id = send.sender_key_id)
-                        THEN 'not_a_member'
-                    ELSE 'sender_revoked'
-                END
-            WHEN send.peer_account_id IS NOT NULL AND key_set.is_every_queue_full IS NULL
-                AND NOT EXISTS (SELECT FROM accounts WHERE id = send.peer_account_id OFFSET 0)
-                THEN 'account_not_found'
-            WHEN key_set.key_ids <> send.recipient_key_ids THEN 'key_set_mismatch'
+            WHEN (send.sender_key_id = ANY (key_set.key_ids)) IS NOT TRUE
+                OR array_remove(key_set.key_ids, send.sender_key_id) <> send.recipient_key_ids
+                THEN 'key_set_mismatch'
             -- A peer with no active key can accept nothing. A room of one needs no recipient.
             WHEN coalesce(key_set.is_every_queue_full, send.peer_account_id IS NOT NULL)
                 THEN 'queue_full'
-            WHEN send.attachment_id IS NOT NULL AND NOT EXISTS (
-                SELECT FROM attachments
-                WHERE id = send.attachment_id AND uploader_id = send.sender_id AND expires_at > $2
-                FOR UPDATE
-            ) THEN 'attachment_not_found'
+            WHEN send.ordinality = ANY ($5::bigint[]) THEN 'attachment_not_found'
         END AS refusal
     FROM unnest($1::send_input[]) WITH ORDINALITY AS send
     CROSS JOIN LATERAL (
         SELECT
-            bool_or(id = send.sender_key_id) AS has_sending_key,
-            coalesce(array_agg(id) FILTER (WHERE id <> send.sender_key_id), '{}') AS key_ids,
-            -- Parallel to key_ids, with NULL for each key whose envelope is dropped.
+            array_agg(id) AS key_ids,
+            -- Parallel to the send's envelopes, with NULL for each one that is dropped.
             array_agg(CASE WHEN NOT (is_blocked OR is_full) THEN account_id END)
                 FILTER (WHERE id <> send.sender_key_id) AS recipient_account_ids,
             -- NULL when no other account has a key. A blocked sender must not learn of the block.
@@ -92,26 +81,12 @@ queued_pushes AS (
     ) AS token
     WHERE refusal IS NULL AND NOT is_silent
     ON CONFLICT DO NOTHING
-),
-referenced_attachments AS (
-    UPDATE attachments
-    SET is_referenced = true
-    WHERE id = ANY (ARRAY(
-        SELECT attachment_id FROM checked_sends WHERE refusal IS NULL AND attachment_id IS NOT NULL
-    ))
-),
-granted_downloads AS (
-    INSERT INTO attachment_recipients (attachment_id, recipient_key_id)
-    SELECT attachment_id, recipient.key_id
-    FROM checked_sends,
-        unnest(recipient_key_ids, recipient_account_ids) AS recipient (key_id, account_id)
-    WHERE refusal IS NULL AND attachment_id IS NOT NULL AND recipient.account_id IS NOT NULL
-    ON CONFLICT DO NOTHING
 )
 SELECT
+    ordinality AS "ordinality!",
     sequence AS "sequence!",
     refusal AS "refusal: Refusal",
     coalesce(recipient_account_ids, '{}') AS "recipient_account_ids!: Vec<Option<Uuid>>"
 FROM checked_sends
-WHERE (SELECT count(pg_notify($3, payload)) FROM unnest($4::text[]) AS payload) >= 0
-ORDER BY ordinality
+-- Always true. It sends the notices, once.
+WHERE ARRAY(SELECT pg_notify($3, unnest($4::text[])) IS NULL) IS NOT NULL

@@ -2,6 +2,7 @@ mod attachments;
 mod direct;
 mod flow_control;
 mod frames;
+mod liveness;
 mod nodes;
 mod plans;
 mod presence;

@@ -9,8 +9,16 @@ use super::{insert_envelopes, start_with_two_users};
 use crate::helpers::TestApp;
 
 /// Each statement with its parameter count.
-const STATEMENTS: [(&str, usize); 4] = [
-    (include_str!("../../../src/delivery/sql/store_sends.sql"), 4),
+const STATEMENTS: [(&str, usize); 6] = [
+    (include_str!("../../../src/delivery/sql/store_sends.sql"), 5),
+    (
+        include_str!("../../../src/delivery/sql/lock_attachments.sql"),
+        3,
+    ),
+    (
+        include_str!("../../../src/delivery/sql/grant_downloads.sql"),
+        3,
+    ),
     (include_str!("../../../src/delivery/sql/store_acks.sql"), 8),
     (
         include_str!("../../../src/delivery/sql/read_envelopes.sql"),
