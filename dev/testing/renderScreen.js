@@ -42,10 +42,16 @@ function StaticStackNavigator(props) {
 
 const Stack = createNavigatorFactory(StaticStackNavigator)();
 
+/** A screen mounts in several tasks. As microtasks, they stay within the `act` or the wait that started them. */
+function createScreenAdapters() {
+    const adapters = createNodeAdapters();
+    return { ...adapters, clock: { ...adapters.clock, yieldToEventLoop: async () => {} } };
+}
+
 function createTestServices(services, messenger) {
     const testMessenger = { events: new EventEmitter(), identity: TEST_IDENTITY, ...messenger };
     return {
-        adapters: createNodeAdapters(),
+        adapters: createScreenAdapters(),
         events: new EventEmitter(),
         getMessenger: () => testMessenger,
         ...services,
@@ -57,7 +63,7 @@ function createTestServices(services, messenger) {
  * Renders `element` under the app's providers, unlocked and online as `TEST_IDENTITY`.
  *
  * @param {object} [options]
- * @param {object} [options.services] Overrides; `adapters` defaults to `createNodeAdapters()`.
+ * @param {object} [options.services] Overrides; `adapters` defaults to the Node stand-ins.
  * @param {object} [options.messenger] The parts that the component uses; `events` and `identity` have defaults.
  * @param {object} [options.preloadedState] Whole slices, except `session`, which is merged into its default.
  */

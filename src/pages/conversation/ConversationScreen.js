@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import DeferredMount from '~/components/DeferredMount';
 import { showErrorToast } from '~/components/toast';
 import { useAppTheme } from '~/components/useAppTheme';
 import { useMessenger } from '~/store/hooks';
@@ -15,6 +16,7 @@ import { useConversation } from './hooks/useConversation';
 import MessageOverlays from './menu/MessageOverlays';
 import MissingConversation from './MissingConversation';
 import Timeline from './timeline/Timeline';
+import { useOpenTimeline } from './timeline/useOpenTimeline';
 
 export default function ConversationScreen({ route }) {
     const { conversationId, messageKey } = route.params;
@@ -24,16 +26,27 @@ export default function ConversationScreen({ route }) {
         return <MissingConversation conversationId={conversationId} />;
     }
     return (
-        <ConversationView
+        <OpenConversation
             key={conversationId}
             conversation={conversation}
             timelineId={route.key}
-            initialMessageKey={messageKey}
+            messageKey={messageKey}
         />
     );
 }
 
-function ConversationView({ conversation, timelineId, initialMessageKey }) {
+/** Reads the messages while the view renders. */
+function OpenConversation({ conversation, timelineId, messageKey }) {
+    const reloadTimeline = useOpenTimeline({ timelineId, conversationId: conversation.id, messageKey });
+
+    return (
+        <DeferredMount>
+            <ConversationView conversation={conversation} timelineId={timelineId} onReloadTimeline={reloadTimeline} />
+        </DeferredMount>
+    );
+}
+
+function ConversationView({ conversation, timelineId, onReloadTimeline }) {
     const { id: conversationId, isRequest } = conversation;
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
@@ -76,7 +89,7 @@ function ConversationView({ conversation, timelineId, initialMessageKey }) {
                         { marginBottom: insets.bottom, marginLeft: insets.left, marginRight: insets.right },
                     ]}
                 >
-                    <Timeline initialMessageKey={initialMessageKey} />
+                    <Timeline onRetry={onReloadTimeline} />
                     <ConversationFooter conversation={conversation} contact={contact} inputRef={inputRef} />
                 </KeyboardAvoidingView>
                 <MessageOverlays overlay={overlay} onChange={setOverlay} />

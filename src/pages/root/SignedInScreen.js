@@ -1,4 +1,4 @@
-import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { useDeferredValue, useEffect, useRef, useSyncExternalStore } from 'react';
 import { Portal } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
@@ -33,11 +33,13 @@ function PrivacyCover() {
 /** Keeps the navigation state, which holds only IDs, across a lock so that unlocking restores the last screen. */
 export default function SignedInScreen({ pendingLink, onLinkHandled }) {
     const phase = useSelector(selectPhase);
+    // Lock stays on screen while React renders the navigator in short tasks. Locking is never deferred.
+    const deferredPhase = useDeferredValue(phase);
     const isOnboarding = useSelector(state => selectSession(state).isOnboarding);
     // As state, it would render the navigator a second time after each navigation.
     const navigationStateRef = useRef(undefined);
 
-    if (phase === 'locked') {
+    if (phase === 'locked' || deferredPhase === 'locked') {
         return <LockNavigator />;
     }
     return (

@@ -32,6 +32,38 @@ export default function Bubble({ message, hasSenderName, isFirstInGroup, isLastI
     const isLargeEmoji = type === 'text' && !hasReference && isShortEmojiText(text);
     const isVisualMedia = type === 'attachment' && (content.kind === 'image' || content.kind === 'video');
     const hasHeader = hasSenderName || hasReference;
+    const BodyText = hasContent(message) ? MessageText : PlaceholderText;
+
+    const parts = (
+        <>
+            {hasHeader && <BubbleHeader message={message} hasSenderName={hasSenderName} onOpenMenu={onOpenMenu} />}
+            {type === 'attachment' && (
+                <View style={hasHeader && isVisualMedia && styles.mediaUnderHeader}>
+                    <AttachmentContent
+                        message={message}
+                        footer={
+                            text ? null : (
+                                <MessageFooter
+                                    message={message}
+                                    color={isVisualMedia ? 'onMedia' : undefined}
+                                    onOpenMenu={onOpenMenu}
+                                />
+                            )
+                        }
+                        onLongPress={onOpenMenu}
+                    />
+                </View>
+            )}
+            {isLargeEmoji && <LargeEmoji message={message} onOpenMenu={onOpenMenu} />}
+            {!isLargeEmoji && (text !== '' || !hasContent(message)) && (
+                <BodyText
+                    message={message}
+                    style={[styles.body, hasHeader && type !== 'attachment' && styles.bodyUnderHeader]}
+                    onOpenMenu={onOpenMenu}
+                />
+            )}
+        </>
+    );
 
     return (
         // Not one accessibility element, which would hide the links, the quote and the media controls inside it.
@@ -48,36 +80,7 @@ export default function Bubble({ message, hasSenderName, isFirstInGroup, isLastI
                 pressed && styles.pressed,
             ]}
         >
-            <View style={isVisualMedia && styles.mediaColumn}>
-                {hasHeader && <BubbleHeader message={message} hasSenderName={hasSenderName} onOpenMenu={onOpenMenu} />}
-                {type === 'attachment' && (
-                    <View style={hasHeader && isVisualMedia && styles.mediaUnderHeader}>
-                        <AttachmentContent
-                            message={message}
-                            footer={
-                                text ? null : (
-                                    <MessageFooter
-                                        message={message}
-                                        color={isVisualMedia ? 'onMedia' : undefined}
-                                        onOpenMenu={onOpenMenu}
-                                    />
-                                )
-                            }
-                            onLongPress={onOpenMenu}
-                        />
-                    </View>
-                )}
-                {isLargeEmoji && <LargeEmoji message={message} onOpenMenu={onOpenMenu} />}
-                {!isLargeEmoji && (text !== '' || !hasContent(message)) && (
-                    <View style={[styles.body, hasHeader && type !== 'attachment' && styles.bodyUnderHeader]}>
-                        {hasContent(message) ? (
-                            <MessageText message={message} onOpenMenu={onOpenMenu} />
-                        ) : (
-                            <PlaceholderText message={message} onOpenMenu={onOpenMenu} />
-                        )}
-                    </View>
-                )}
-            </View>
+            {isVisualMedia ? <View style={styles.mediaColumn}>{parts}</View> : parts}
         </Pressable>
     );
 }
@@ -87,6 +90,6 @@ const styles = StyleSheet.create({
     pressed: { opacity: 0.85 },
     mediaColumn: { maxWidth: MEDIA_WIDTH },
     mediaUnderHeader: { marginTop: BUBBLE_PADDING_Y },
-    body: { paddingHorizontal: BUBBLE_PADDING_X, paddingVertical: BUBBLE_PADDING_Y },
-    bodyUnderHeader: { paddingTop: 2 },
+    body: { marginHorizontal: BUBBLE_PADDING_X, marginVertical: BUBBLE_PADDING_Y },
+    bodyUnderHeader: { marginTop: 2 },
 });

@@ -10,7 +10,7 @@ import { getBubbleColors } from './bubbleStyle';
 import { isRightToLeft, splitLinks } from './textAnalysis';
 import TextWithFooter from './TextWithFooter';
 
-export default function MessageText({ message, onOpenMenu }) {
+export default function MessageText({ message, style, onOpenMenu }) {
     const navigation = useNavigation();
     const { isRequest, openOverlay } = useConversationContext();
     const bubbleColors = getBubbleColors(message.isOutgoing);
@@ -30,6 +30,7 @@ export default function MessageText({ message, onOpenMenu }) {
             message={message}
             color={bubbleColors.text}
             isRightToLeft={isRightToLeft(text)}
+            style={style}
             onOpenMenu={onOpenMenu}
         >
             {segments.map((segment, index) =>

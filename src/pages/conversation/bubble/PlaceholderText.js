@@ -14,12 +14,12 @@ function getPlaceholder({ type, isOutgoing }) {
 }
 
 /** The body of a message that was deleted for everyone, or that this version cannot display. */
-export default function PlaceholderText({ message, onOpenMenu }) {
+export default function PlaceholderText({ message, style, onOpenMenu }) {
     const { secondary } = getBubbleColors(message.isOutgoing);
     const { icon, text } = getPlaceholder(message);
 
     return (
-        <View style={styles.row}>
+        <View style={[styles.row, style]}>
             <View style={styles.icon}>
                 <AppIcon name={icon} size={16} color={secondary} />
             </View>

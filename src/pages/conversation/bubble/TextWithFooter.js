@@ -12,12 +12,20 @@ import MessageFooter, { estimateFooterWidth } from './MessageFooter';
  * ends the text, and wraps to a new line when there is no room. Right-to-left text ends at the opposite side,
  * so there the footer always has its own line.
  */
-export default function TextWithFooter({ message, variant, color, isRightToLeft = false, onOpenMenu, children }) {
+export default function TextWithFooter({
+    message,
+    variant,
+    color,
+    isRightToLeft = false,
+    style,
+    onOpenMenu,
+    children,
+}) {
     const { fontScale } = useWindowDimensions();
     const spacerWidth = estimateFooterWidth(message, fontScale) + SPACING.xs;
 
     return (
-        <View style={styles.container}>
+        <View style={[styles.container, style]}>
             <AppText
                 variant={variant}
                 color={color}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -18,7 +18,7 @@ import ReplyBar from './ReplyBar';
 import { useDraftText } from './useDraftText';
 import { useTextLimit } from './useTextLimit';
 
-export default function Composer({ inputRef }) {
+function Composer({ inputRef }) {
     const { haptics } = useAdapters();
     const { composer } = useMessenger();
     const { conversationId } = useConversationContext();
@@ -66,6 +66,8 @@ export default function Composer({ inputRef }) {
         </View>
     );
 }
+
+export default memo(Composer);
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, padding: SPACING.sm },

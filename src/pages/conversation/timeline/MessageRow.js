@@ -37,41 +37,41 @@ function MessageRow({ messageKey, isFirstInGroup, isLastInGroup }) {
     }
 
     return (
-        <View testID="message" style={isFirstInGroup && styles.firstInGroup}>
-            <View style={[styles.row, isHighlighted && { backgroundColor: colors.accentContainer }]}>
-                <SwipeToReply
-                    isEnabled={canPost && !isEditing && canRespondTo(message)}
-                    onReply={() => startReply(message)}
-                >
-                    <View style={[styles.line, message.isOutgoing && styles.outgoingLine]}>
-                        {hasAvatarColumn && (
-                            <View style={styles.avatarColumn}>
-                                {isLastInGroup && (
-                                    <Avatar
-                                        id={message.senderAccountId}
-                                        name={message.senderUsername}
-                                        size={AVATAR_SIZE}
-                                    />
-                                )}
-                            </View>
+        <View
+            testID="message"
+            style={[
+                styles.row,
+                isFirstInGroup && styles.firstInGroup,
+                isHighlighted && { backgroundColor: colors.accentContainer },
+            ]}
+        >
+            <SwipeToReply
+                isEnabled={canPost && !isEditing && canRespondTo(message)}
+                style={[styles.content, message.isOutgoing && styles.outgoing]}
+                onReply={() => startReply(message)}
+            >
+                {hasAvatarColumn && (
+                    <View style={styles.avatarColumn}>
+                        {isLastInGroup && (
+                            <Avatar id={message.senderAccountId} name={message.senderUsername} size={AVATAR_SIZE} />
                         )}
-                        <Bubble
-                            message={message}
-                            hasSenderName={hasAvatarColumn && isFirstInGroup}
-                            isFirstInGroup={isFirstInGroup}
-                            isLastInGroup={isLastInGroup}
-                            onOpenMenu={openMenu}
-                        />
                     </View>
-                    {message.reactions.length > 0 && (
-                        <View style={[styles.line, message.isOutgoing && styles.outgoingLine]}>
-                            {hasAvatarColumn && <View style={styles.avatarColumn} />}
-                            <ReactionPill message={message} />
-                        </View>
-                    )}
-                </SwipeToReply>
-                {message.status === 'failed' && <FailureNote message={message} />}
-            </View>
+                )}
+                <Bubble
+                    message={message}
+                    hasSenderName={hasAvatarColumn && isFirstInGroup}
+                    isFirstInGroup={isFirstInGroup}
+                    isLastInGroup={isLastInGroup}
+                    onOpenMenu={openMenu}
+                />
+                {message.reactions.length > 0 && (
+                    <View style={[styles.reactionLine, message.isOutgoing && styles.outgoing]}>
+                        {hasAvatarColumn && <View style={styles.avatarColumn} />}
+                        <ReactionPill message={message} />
+                    </View>
+                )}
+            </SwipeToReply>
+            {message.status === 'failed' && <FailureNote message={message} />}
         </View>
     );
 }
@@ -80,9 +80,11 @@ export default memo(MessageRow);
 
 const styles = StyleSheet.create({
     // With the rows' own padding: 2 between bubbles of a group, 12 between groups.
-    firstInGroup: { paddingTop: 10 },
+    firstInGroup: { marginTop: 10 },
     row: { paddingVertical: 1, overflow: 'hidden' },
-    line: { flexDirection: 'row', alignItems: 'flex-end', paddingHorizontal: SPACING.md },
-    outgoingLine: { justifyContent: 'flex-end' },
+    content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', paddingHorizontal: SPACING.md },
+    // The full width wraps it to a line of its own.
+    reactionLine: { flexDirection: 'row', width: '100%' },
+    outgoing: { justifyContent: 'flex-end' },
     avatarColumn: { width: AVATAR_COLUMN_WIDTH },
 });

@@ -1,15 +1,16 @@
-import { memo, useCallback, useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import ErrorState from '~/components/ErrorState';
 import LoadingState from '~/components/LoadingState';
 import { SPACING } from '~/global/theme';
-import { loadLatestMessages, openTimeline } from '~/store/actions/timeline';
-import { selectTimeline, timelineClosed } from '~/store/reducers/timeline';
+import { loadLatestMessages } from '~/store/actions/timeline';
+import { selectTimeline } from '~/store/reducers/timeline';
 
 import { useConversationContext } from '../ConversationContext';
 import MessageList from './MessageList';
+import { SwipeArea } from './SwipeToReply';
 import TimelineStart from './TimelineStart';
 
 function selectSummary(state, timelineId) {
@@ -17,22 +18,13 @@ function selectSummary(state, timelineId) {
     return { status, generation, isEmpty: entries?.length === 0, hasMore: hasOlder || hasNewer };
 }
 
-function Timeline({ initialMessageKey }) {
+function Timeline({ onRetry }) {
     const dispatch = useDispatch();
-    const { conversationId, timelineId } = useConversationContext();
+    const { timelineId } = useConversationContext();
     const { status, generation, isEmpty, hasMore } = useSelector(
         state => selectSummary(state, timelineId),
         shallowEqual,
     );
-
-    const loadTimeline = useCallback(() => {
-        dispatch(openTimeline({ timelineId, conversationId, messageKey: initialMessageKey }));
-    }, [dispatch, timelineId, conversationId, initialMessageKey]);
-
-    useEffect(() => {
-        loadTimeline();
-        return () => dispatch(timelineClosed({ timelineId }));
-    }, [dispatch, loadTimeline, timelineId]);
 
     // Expiry can remove every message of the window, which leaves no cursor to page from.
     useEffect(() => {
@@ -48,10 +40,14 @@ function Timeline({ initialMessageKey }) {
                 <ErrorState
                     title="Your messages didn’t load"
                     description="Tacet couldn’t read them from this device. Nothing was deleted."
-                    onRetry={loadTimeline}
+                    onRetry={onRetry}
                 />
             )}
-            {status === 'ready' && !isEmpty && <MessageList key={generation} />}
+            {status === 'ready' && !isEmpty && (
+                <SwipeArea>
+                    <MessageList key={generation} />
+                </SwipeArea>
+            )}
             {status === 'ready' && isEmpty && !hasMore && (
                 <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.empty}>
                     <TimelineStart />

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
@@ -34,6 +34,9 @@ async function renderChats(
             rooms: { listOwnRequests: async () => ownRequests, leave: jest.fn(async () => {}) },
         },
     });
+    // The list mounts after the screen, and grows after its first frame.
+    await act(() => result.services.adapters.clock.yieldToEventLoop());
+    await act(() => new Promise(requestAnimationFrame));
     await screen.findByRole('heading', { name: 'Chats' });
     return result;
 }
