@@ -74,3 +74,28 @@ test('scrolling up pages through the whole history', async ({ openSignedUpDevice
         await expect(getMessage(device, 'Message 1.')).toBeInViewport({ timeout: 100 });
     }).toPass({ intervals: [50], timeout: 60_000 });
 });
+
+async function receiveBacklog({ device, peer, conversationId }, messageCount) {
+    await device.setOnline(false);
+    await sendNumberedMessages(peer, conversationId, messageCount);
+    await device.setOnline(true);
+}
+
+test('the timeline follows a backlog to its last message', async ({ openSignedUpDevice, openPeer }) => {
+    const chat = await openChatWithPeer({ openSignedUpDevice, openPeer });
+
+    await receiveBacklog(chat, 250);
+
+    await expect(getMessage(chat.device, 'Message 250.')).toBeInViewport({ ratio: 0.95 });
+});
+
+test('scrolling up after a backlog reaches its first message', async ({ openSignedUpDevice, openPeer }) => {
+    const chat = await openChatWithPeer({ openSignedUpDevice, openPeer });
+    await receiveBacklog(chat, 90);
+    await expect(getMessage(chat.device, 'Message 90.')).toBeInViewport({ ratio: 0.95 });
+
+    await expect(async () => {
+        await scrollTimeline(chat.device, -2000);
+        await expect(getMessage(chat.device, 'Message 1.')).toBeInViewport({ timeout: 100 });
+    }).toPass({ intervals: [50], timeout: 60_000 });
+});

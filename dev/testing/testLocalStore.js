@@ -70,6 +70,19 @@ export async function openTestLocalStore({
         return messages;
     }
 
+    /** Stores all of the messages in one transaction, as the inbox does with a backlog. */
+    function receiveBurst(count) {
+        return records.transact(async transaction => {
+            const messages = [];
+            for (let index = 0; index < count; index += 1) {
+                const payload = createPeerPayload('text', { text: `burst ${index}` });
+                const { message } = await history.applyPayload(transaction, { payload, senderUsername: peer.username });
+                messages.push(message);
+            }
+            return messages;
+        });
+    }
+
     return {
         ...store,
         composer: createComposer({ ...store, outbox, identity, adapters }),
@@ -85,6 +98,7 @@ export async function openTestLocalStore({
         receive,
         receiveText,
         receiveTexts,
+        receiveBurst,
         getConversation: () => conversations.get(conversation.id),
         loadMessages: async () => (await history.loadLatest(conversation.id)).messages,
         reopen: () => openTestLocalStore({ identity, adapters, conversation }),

@@ -187,3 +187,57 @@ test('the messages of one transaction update the store once', async () => {
 
     expect(entryCountsByUpdate).toEqual([3]);
 });
+
+test('a burst slides the window to its last messages and keeps the window’s size', async () => {
+    const { open, getKeys, messenger } = await setUpTimeline({ messageCount: 40 });
+    await open();
+
+    const burstKeys = (await messenger.receiveBurst(100)).map(message => message.key);
+
+    expect(getKeys()).toEqual(burstKeys.slice(-40));
+});
+
+test('the messages that a burst dropped can be paged back in', async () => {
+    const { open, getKeys, keys, loadUntilOldest, messenger } = await setUpTimeline({ messageCount: 5 });
+    await open();
+    const burstKeys = (await messenger.receiveBurst(100)).map(message => message.key);
+
+    await loadUntilOldest();
+
+    expect(getKeys()).toEqual([...keys, ...burstKeys]);
+});
+
+test('a burst drops nothing while the user reads older messages', async () => {
+    const { open, dispatch, getKeys, keys, messenger } = await setUpTimeline({ messageCount: 40 });
+    await open();
+    dispatch(scrollPositionChanged({ timelineId, isAtLatest: false }));
+
+    const burstKeys = (await messenger.receiveBurst(100)).map(message => message.key);
+
+    expect(getKeys()).toEqual([...keys, ...burstKeys]);
+});
+
+test('a burst stored while an older page is being read stays in order', async () => {
+    const { open, dispatch, getKeys, messenger } = await setUpTimeline({ messageCount: 104 });
+    await open();
+    const windowSize = getKeys().length;
+    const { loadBefore } = messenger.history;
+    let burstKeys;
+    jest.spyOn(messenger.history, 'loadBefore').mockImplementationOnce(async (conversationId, cursor) => {
+        burstKeys = (await messenger.receiveBurst(100)).map(message => message.key);
+        return loadBefore(conversationId, cursor);
+    });
+
+    await dispatch(loadOlderMessages(timelineId));
+
+    expect(getKeys()).toEqual(burstKeys.slice(-windowSize));
+});
+
+test('following single messages keeps the window bounded', async () => {
+    const { open, getKeys, messenger } = await setUpTimeline({ messageCount: 1 });
+    await open();
+
+    await messenger.receiveTexts(MAX_WINDOW_SIZE);
+
+    expect(getKeys().length).toBeLessThanOrEqual(MAX_WINDOW_SIZE);
+});

@@ -1,8 +1,13 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 
 /** A timeline never holds more messages than this, however far the user scrolls. */
 export const MAX_WINDOW_SIZE = 400;
 const TRIMMED_WINDOW_SIZE = 300;
+
+/** A batch that adds at least this many messages is a burst. */
+const MIN_BURST_SIZE = 8;
+// More rows than a screen shows.
+const MIN_WINDOW_SIZE_AFTER_BURST = 30;
 
 /**
  * The fields that decide a message's position and grouping. They never change, so a receipt, an edit or a
@@ -29,6 +34,8 @@ function createTimeline(conversationId) {
         status: 'loading',
         // Increments whenever the window is replaced, which remounts the list at `anchorKey`.
         generation: 0,
+        // Increments whenever a burst slides the window.
+        burstCount: 0,
         anchorKey: null,
         entries: [],
         messages: {},
@@ -65,6 +72,20 @@ function trimNewest(timeline) {
     if (timeline.entries.length > MAX_WINDOW_SIZE) {
         removeEntries(timeline, TRIMMED_WINDOW_SIZE, timeline.entries.length - TRIMMED_WINDOW_SIZE);
         timeline.hasNewer = true;
+    }
+}
+
+/**
+ * Drops as many old messages as a burst has added below a user who follows the latest one. The list then keeps its
+ * length and its offset, and renders one screenful instead of scrolling through the whole burst.
+ */
+function slideWindowAfterBurst(timeline) {
+    const previous = original(timeline);
+    const excessCount = timeline.entries.length - Math.max(previous.entries.length, MIN_WINDOW_SIZE_AFTER_BURST);
+    if (timeline.isAtLatest && excessCount >= MIN_BURST_SIZE) {
+        removeEntries(timeline, 0, excessCount);
+        timeline.hasOlder = true;
+        timeline.burstCount += 1;
     }
 }
 
@@ -136,7 +157,8 @@ const timelineSlice = createSlice({
             timeline.highlightedKey = messageKey;
         }),
         messageAdded: forMessage((timeline, message) => {
-            if (timeline.hasNewer) {
+            // A page thunk repeats events, and a burst may have dropped the message since the first time.
+            if (timeline.hasNewer || message.sequence <= timeline.entries.at(-1)?.sequence) {
                 return;
             }
             if (timeline.entries.length >= MAX_WINDOW_SIZE && !timeline.isAtLatest) {
@@ -145,7 +167,6 @@ const timelineSlice = createSlice({
                 return;
             }
             timeline.entries.push(...addMessages(timeline, [message]));
-            trimOldest(timeline);
             if (message.isOutgoing) {
                 timeline.firstUnreadKey = null;
             }
@@ -164,6 +185,10 @@ const timelineSlice = createSlice({
         /** Applies a list of the three actions above to one draft, so the window is copied once for all of them. */
         messageBatchCommitted(state, { payload: actions }) {
             actions.forEach(action => timelineSlice.reducer(state, action));
+            for (const timeline of Object.values(state)) {
+                slideWindowAfterBurst(timeline);
+                trimOldest(timeline);
+            }
         },
     },
 });

@@ -167,3 +167,12 @@ test('a typed reaction can be removed from the menu', async () => {
 
     expect(fixture.queuedPayloads.at(-1).content.emoji).toBeNull();
 });
+
+test('the menu stays open when a burst drops its message from the timeline', async () => {
+    const { fixture } = await openMenuOfIncomingMessage();
+
+    await act(() => fixture.receiveBurst(100));
+    await fixture.waitForWrites();
+
+    expect(screen.getByRole('button', { name: 'Delete for me' })).toBeOnTheScreen();
+});

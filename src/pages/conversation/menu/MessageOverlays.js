@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useStoredMessage } from '../hooks/useStoredMessage';
 import { useTimelineMessage } from '../hooks/useTimelineMessage';
 import CustomReactionDialog from './CustomReactionDialog';
 import DeleteMessageDialog from './DeleteMessageDialog';
@@ -17,12 +18,23 @@ export default function MessageOverlays({ overlay, onChange }) {
     if (overlay && overlay !== lastOverlay) {
         setLastOverlay(overlay);
     }
-    const message = useTimelineMessage(lastOverlay?.messageKey);
     const onDismiss = () => onChange(null);
 
-    if (lastOverlay?.url) {
+    if (!lastOverlay) {
+        return null;
+    }
+    if (lastOverlay.url) {
         return <LinkDialog url={lastOverlay.url} isVisible={Boolean(overlay)} onDismiss={onDismiss} />;
     }
+    return <OverlaysOfMessage messageKey={lastOverlay.messageKey} overlay={overlay} onDismiss={onDismiss} />;
+}
+
+function OverlaysOfMessage({ messageKey, overlay, onDismiss }) {
+    const timelineMessage = useTimelineMessage(messageKey);
+    // A burst can drop the message from the timeline while its overlay is open.
+    const storedMessage = useStoredMessage(messageKey);
+    const message = timelineMessage ?? storedMessage;
+
     if (!message) {
         return null;
     }

@@ -1,9 +1,10 @@
-import { startTransition, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { useReducedMotion } from 'react-native-reanimated';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
+import { useIncrementalMount } from '~/components/useIncrementalMount';
 import { SPACING } from '~/global/theme';
 import { loadNewerMessages, loadOlderMessages } from '~/store/actions/timeline';
 import { useMessengerEvent } from '~/store/hooks';
@@ -24,7 +25,6 @@ import { useScrollToHighlight } from './useScrollToHighlight';
 const PAGE_THRESHOLD = 1.5;
 const ANCHOR_PARAMS = { viewOffset: -72 };
 const POSITION_OPTIONS = { startRenderingFromBottom: true };
-const DRAW_DISTANCE = 250;
 const NO_ENTRIES = [];
 
 function renderItem({ item }) {
@@ -48,12 +48,17 @@ function renderItem({ item }) {
     }
 }
 
-const getItemKey = item => item.key;
 const getItemType = item => item.type;
 
 function selectWindow(state, timelineId) {
-    const { entries = NO_ENTRIES, hasOlder, firstUnreadKey, anchorKey } = selectTimeline(state, timelineId) ?? {};
-    return { entries, hasOlder, firstUnreadKey, anchorKey };
+    const {
+        entries = NO_ENTRIES,
+        hasOlder,
+        firstUnreadKey,
+        anchorKey,
+        burstCount,
+    } = selectTimeline(state, timelineId) ?? {};
+    return { entries, hasOlder, firstUnreadKey, anchorKey, burstCount };
 }
 
 export default function MessageList() {
@@ -64,9 +69,12 @@ export default function MessageList() {
     const messageWindow = useSelector(state => selectWindow(state, timelineId), shallowEqual);
     const items = useMemo(() => buildTimelineItems(messageWindow), [messageWindow]);
     const [anchorIndex] = useState(() => items.findIndex(item => item.key === messageWindow.anchorKey));
-    const { listProps, scrollToLatest, scrollToIndex } = useFollowLatest({ listRef, isAnimated });
-    // FlashList would mount the visible rows and those beyond the screen in one commit.
-    const [drawDistance, setDrawDistance] = useState(0);
+    const { listProps, scrollToLatest, scrollToIndex } = useFollowLatest({
+        listRef,
+        isAnimated,
+        onLeaveEnd: loadOlderIfNearStart,
+    });
+    const { drawDistance, onLoad } = useIncrementalMount({ startsAtFullHeight: true });
     const markViewedRead = useMarkViewedRead(conversationId);
 
     useScrollToHighlight(messageKey => scrollToIndex(items.findIndex(item => item.key === messageKey)));
@@ -77,9 +85,19 @@ export default function MessageList() {
         }
     });
 
+    // FlashList scrolls back to a row whose key outlasts a burst, and so renders every row twice.
+    const getItemKey = item => `${messageWindow.burstCount}:${item.key}`;
+
+    /** A burst can drop the oldest messages of a list that is near its start, and `onStartReached` does not repeat. */
+    function loadOlderIfNearStart({ offset, visibleHeight }) {
+        if (offset <= PAGE_THRESHOLD * visibleHeight) {
+            dispatch(loadOlderMessages(timelineId));
+        }
+    }
+
     function handleLoad() {
         listProps.onLoad();
-        startTransition(() => setDrawDistance(DRAW_DISTANCE));
+        onLoad();
     }
 
     return (

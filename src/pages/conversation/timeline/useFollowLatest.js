@@ -12,9 +12,9 @@ const END_TOLERANCE = 48;
  * Keeps the list at its end until the user scrolls up, and maintains the timeline's `isAtLatest`.
  *
  * FlashList's `autoscrollToBottomThreshold` decides by distance alone, so it stops following when messages arrive
- * faster than it scrolls. Here only an upward scroll stops it.
+ * faster than it scrolls. Here only an upward scroll stops it, and calls `onLeaveEnd({offset, visibleHeight})`.
  */
-export function useFollowLatest({ listRef, isAnimated }) {
+export function useFollowLatest({ listRef, isAnimated, onLeaveEnd }) {
     const store = useStore();
     const dispatch = useDispatch();
     const { timelineId } = useConversationContext();
@@ -64,7 +64,10 @@ export function useFollowLatest({ listRef, isAnimated }) {
             setIsAtLatest(true);
         } else if (previous?.contentHeight === metrics.contentHeight && metrics.offset < previous.offset) {
             // With a changed content height, a smaller offset can be the list's own correction.
-            setIsAtLatest(false);
+            if (getTimeline().isAtLatest) {
+                setIsAtLatest(false);
+                onLeaveEnd(metrics);
+            }
         }
     }
 
