@@ -12,6 +12,14 @@ async function scrollTimeline({ page }, deltaY) {
     await page.mouse.wheel(0, deltaY);
 }
 
+/** Each scroll reaches only the start of the messages that are loaded. */
+async function scrollUpTo(device, locator) {
+    await expect(async () => {
+        await scrollTimeline(device, -2000);
+        await expect(locator).toBeInViewport({ ratio: 0.95, timeout: 100 });
+    }).toPass({ intervals: [50], timeout: 60_000 });
+}
+
 test('the timeline follows new messages while it is at the end', async ({ openSignedUpDevice, openPeer }) => {
     const { device, peer, conversationId } = await openChatWithPeer({ openSignedUpDevice, openPeer });
 
@@ -24,6 +32,7 @@ test('an arriving message does not move what is being read', async ({ openSigned
     const { device, peer, conversationId } = await openChatWithPeer({ openSignedUpDevice, openPeer });
     await sendNumberedMessages(peer, conversationId, 40);
     await expect(getMessage(device, 'Message 40.')).toBeInViewport({ ratio: 0.95 });
+    await scrollUpTo(device, getText(device, 'Only the two of you'));
     await scrollTimeline(device, -5000);
     await expect(getText(device, 'Only the two of you')).toBeInViewport({ ratio: 1 });
     const initialBox = await getMessage(device, 'Message 5.').boundingBox();
@@ -69,15 +78,12 @@ test('scrolling up pages through the whole history', async ({ openSignedUpDevice
     await sendNumberedMessages(peer, conversationId, 450);
     await expect(getMessage(device, 'Message 450.')).toBeInViewport();
 
-    await expect(async () => {
-        await scrollTimeline(device, -2000);
-        await expect(getMessage(device, 'Message 1.')).toBeInViewport({ timeout: 100 });
-    }).toPass({ intervals: [50], timeout: 60_000 });
+    await scrollUpTo(device, getMessage(device, 'Message 1.'));
 });
 
 async function receiveBacklog({ device, peer, conversationId }, messageCount) {
     await device.setOnline(false);
-    await sendNumberedMessages(peer, conversationId, messageCount);
+    await sendNumberedMessages(peer, conversationId, messageCount, { expectedStatus: 'sent' });
     await device.setOnline(true);
 }
 
@@ -94,8 +100,5 @@ test('scrolling up after a backlog reaches its first message', async ({ openSign
     await receiveBacklog(chat, 90);
     await expect(getMessage(chat.device, 'Message 90.')).toBeInViewport({ ratio: 0.95 });
 
-    await expect(async () => {
-        await scrollTimeline(chat.device, -2000);
-        await expect(getMessage(chat.device, 'Message 1.')).toBeInViewport({ timeout: 100 });
-    }).toPass({ intervals: [50], timeout: 60_000 });
+    await scrollUpTo(chat.device, getMessage(chat.device, 'Message 1.'));
 });

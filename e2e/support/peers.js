@@ -30,13 +30,13 @@ export async function sendRawPayload({ messenger }, conversationId, fields) {
     await records.transact(transaction => outbox.enqueue(transaction, { ...payload, ...fields }));
 }
 
-/** Sends `count` numbered texts, and resolves to them once the last one is delivered. */
-export async function sendNumberedMessages(peer, conversationId, count) {
+/** Sends `count` numbered texts, and resolves to them once the last one has `expectedStatus`. */
+export async function sendNumberedMessages(peer, conversationId, count, { expectedStatus = 'delivered' } = {}) {
     const messages = [];
     for (let number = 1; number <= count; number += 1) {
         messages.push(await peer.sendText(conversationId, `Message ${number}.`));
     }
     const getLastStatus = async () => (await peer.messenger.history.getMessage(messages.at(-1).key)).status;
-    await expect.poll(getLastStatus, { timeout: 90_000 }).toBe('delivered');
+    await expect.poll(getLastStatus, { timeout: 90_000 }).toBe(expectedStatus);
     return messages;
 }
