@@ -23,16 +23,15 @@ async function readJournal(database) {
     return { values: JSON.parse(partNames.map(name => parts[name]).join('')), partCount };
 }
 
-/** Stores the JSON of `values` in one write, and resolves to the `Journal`. */
-async function writeJournal(database, values) {
+/** Returns the rows that hold the JSON of `values`, and the number of parts among them. */
+function encodeJournal(values) {
     const json = JSON.stringify(values);
     const partCount = Math.ceil(json.length / MAX_PART_CHARACTERS);
     const parts = listPartNames(partCount).map((name, index) => [
         name,
         json.slice(index * MAX_PART_CHARACTERS, (index + 1) * MAX_PART_CHARACTERS),
     ]);
-    await database.setMany({ ...Object.fromEntries(parts), [PART_COUNT_NAME]: String(partCount) });
-    return { values, partCount };
+    return { rows: { ...Object.fromEntries(parts), [PART_COUNT_NAME]: String(partCount) }, partCount };
 }
 
 /**
@@ -68,7 +67,11 @@ export async function openJournaledDatabase(database) {
             await database.setMany(values);
             return;
         }
-        journal = await writeJournal(database, values);
+        const { rows, partCount } = encodeJournal(values);
+        // If the write rejects, the next one removes whatever it may have stored.
+        journal = { values: {}, partCount };
+        await database.setMany(rows);
+        journal = { values, partCount };
         // The write has committed. If this fails, reads use the journal and the next write applies it.
         await applyJournal().catch(() => {});
     }

@@ -48,6 +48,20 @@ test('a large write whose journal cannot be stored changes nothing', async () =>
     expect(await journaledDatabase.getMany(NAMES)).toEqual(createValues('old'));
 });
 
+test('a journal that was stored by a rejected write does not undo a later write', async () => {
+    const { database, journaledDatabase, reopen } = await createFixture();
+    const { setMany } = database;
+    jest.spyOn(database, 'setMany').mockImplementationOnce(async rows => {
+        await setMany(rows);
+        throw new Error('read-back failed');
+    });
+    await expect(journaledDatabase.setMany(createValues('new'))).rejects.toThrow('read-back failed');
+
+    await journaledDatabase.setMany({ 'name-0': 'later' });
+
+    expect(await (await reopen()).getMany(['name-0', 'name-1'])).toEqual({ 'name-0': 'later', 'name-1': 'old' });
+});
+
 describe.each([1, 2, 3])('a large write that is interrupted after %i calls', successCount => {
     async function interruptWrite() {
         const fixture = await createFixture();
