@@ -47,6 +47,7 @@ export function createConversationRemover({ records, conversations, writer, even
             lastMessage: null,
             unreadCount: 0,
             firstUnreadSequence: nextSequence,
+            lastReaderNoticeSequence: 0,
             nextSequence,
             pageRanges: [],
         });

@@ -138,7 +138,6 @@ export function createMessageWriter({ conversations, events, clock, crypto }) {
                 ? removePageIndex(conversation.pageRanges, getPageIndex(message.sequence))
                 : conversation.pageRanges;
 
-        transaction.afterCommit(() => events.emit('messageRemoved', message));
         await conversations.patch(transaction, conversation.id, {
             pageRanges,
             unreadCount: conversation.unreadCount - Number(isUnread(conversation, message)),
@@ -152,14 +151,19 @@ export function createMessageWriter({ conversations, events, clock, crypto }) {
         const message = await findMessage(transaction, messageKey);
         if (message) {
             await runRemovalHooks(transaction, message);
+            transaction.afterCommit(() => events.emit('messageRemoved', message));
             await removeFromTimeline(transaction, message);
         }
     }
 
-    /** Makes the message the latest of its conversation. Ignores a key with no message. */
+    /**
+     * Makes the message the latest of its conversation: `messageMoved` has its old sequence, and `messageAdded` its
+     * new one. Ignores a key with no message.
+     */
     async function moveToEnd(transaction, messageKey) {
         const message = await findMessage(transaction, messageKey);
         if (message) {
+            transaction.afterCommit(() => events.emit('messageMoved', message));
             await removeFromTimeline(transaction, message);
             await appendMessage(transaction, { ...message, storedAt: clock.now() });
         }

@@ -77,7 +77,7 @@ export function createEnvelopeProcessor(dependencies) {
         }
     }
 
-    /** An admin sends `room_key` after approving a member, and it can overtake the server's hint. */
+    /** An approving admin's `room_key` can overtake the server's hint, so any `room_key` counts as a hint. */
     async function refreshRoomsWithApprovals(payloads) {
         const roomKeyPayloads = payloads.filter(({ payload_type: type }) => type === 'room_key');
         const roomIds = listDistinct(roomKeyPayloads.map(payload => payload.conversation_id)).filter(isRoomId);

@@ -46,7 +46,9 @@ export function createOutbox({ adapters: { clock }, events, localStore, connecti
             await expireEntry(conversationId, entry);
             return RUN_AGAIN;
         }
-        const outcome = await payloadSender.sendPayload(entry.payload);
+        const outcome = await payloadSender.sendPayload(entry.payload, () =>
+            records.transact(transaction => moveAfterReaderNotice(transaction, conversationId, entry.messageKey)),
+        );
         if (outcome.status === 'waiting') {
             return remainingMs;
         }
@@ -80,7 +82,6 @@ export function createOutbox({ adapters: { clock }, events, localStore, connecti
             await history.setStatus(transaction, messageKey, status, failureCode);
             if (status === 'sent') {
                 queue.removePayload(transaction, messageKey);
-                await moveAfterReaderNotice(transaction, conversationId, messageKey);
             } else if (getPayloadType(payload).isSilent) {
                 queue.removePayload(transaction, messageKey);
                 await addRefusalNotice(transaction, payload);
@@ -89,16 +90,16 @@ export function createOutbox({ adapters: { clock }, events, localStore, connecti
     }
 
     /**
-     * A message that was written before a new member or key was announced, and sent afterwards, reaches that reader.
-     * It moves after the notice, and the messages that are still queued follow it to keep their order.
+     * A message that was written before a new member or key was announced, and is sent afterwards, reaches that reader.
+     * It moves after the notice, with the rest of the queue, which keeps its order.
      */
-    async function moveAfterReaderNotice(transaction, conversationId, sentMessageKey) {
-        const message = await history.getMessage(sentMessageKey, transaction);
+    async function moveAfterReaderNotice(transaction, conversationId, oldestMessageKey) {
+        const message = await history.getMessage(oldestMessageKey, transaction);
         const { lastReaderNoticeSequence = 0 } = await conversations.get(conversationId, transaction);
         if (message === null || message.sequence >= lastReaderNoticeSequence) {
             return;
         }
-        for (const messageKey of [sentMessageKey, ...(await queue.listMessageKeys(transaction, conversationId))]) {
+        for (const messageKey of await queue.listMessageKeys(transaction, conversationId)) {
             await history.moveToEnd(transaction, messageKey);
         }
     }

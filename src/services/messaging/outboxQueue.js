@@ -7,8 +7,8 @@ const getPayloadName = messageKey => `outbox/payload/${messageKey}`;
 
 /**
  * The stored form of the outbox: one FIFO of `{messageKey, enqueuedAt}` per conversation, with one record per entry,
- * so that adding or removing one does not depend on the queue's length. A payload has its own record, which outlives its entry while
- * the message is failed.
+ * so that adding or removing one does not depend on the queue's length. A payload has its own record, which
+ * outlives its entry while the message is failed.
  */
 export function createOutboxQueue({ records }) {
     async function updateConversationIndex(transaction, update) {

@@ -29,7 +29,7 @@ export function createPayloadSender(dependencies) {
         return contacts.flatMap(getActiveKeys).filter(key => key.id !== identity.deviceKeyId);
     }
 
-    async function sealAndSend(payload) {
+    async function sealAndSend(payload, prepareSend) {
         const { conversation_id: conversationId, recipient_account_id: peerAccountId } = payload;
         const peerAccountIds = peerAccountId ? [peerAccountId] : await participants.listPeerIds(conversationId);
         const [ownContact, ...peers] = await directory.getMany([identity.accountId, ...peerAccountIds]);
@@ -57,6 +57,7 @@ export function createPayloadSender(dependencies) {
                 recipientSharedKeys[index] ?? crypto.generateRandomBytes(BOX_KEY_BYTES),
             ),
         );
+        await prepareSend();
         if (envelopes.length > LARGE_FRAME_ENVELOPE_COUNT) {
             // Serialising the frame is one long step, so it gets a task of its own.
             await adapters.clock.yieldToEventLoop();
@@ -96,11 +97,11 @@ export function createPayloadSender(dependencies) {
     return {
         /**
          * Rejects when a later attempt can succeed. 'waiting' means that the device is offline, or that the user
-         * must first approve a verified contact's new key.
+         * must first approve a verified contact's new key. Each attempt awaits `prepareSend()` before it writes its frame.
          *
          * @returns {Promise<{status: 'sent' | 'waiting' | 'failed', failureCode?: string}>}
          */
-        async sendPayload(payload) {
+        async sendPayload(payload, prepareSend) {
             if (connection.getState() !== 'online') {
                 return WAITING;
             }
@@ -109,7 +110,7 @@ export function createPayloadSender(dependencies) {
                 await roomSync.ensureRoomCurrent(payload.conversation_id);
             }
             for (let attemptCount = 0; attemptCount < MAX_SEAL_ATTEMPT_COUNT; attemptCount += 1) {
-                const answer = await sealAndSend(payload);
+                const answer = await sealAndSend(payload, prepareSend);
                 if (answer === null) {
                     return WAITING;
                 }

@@ -113,6 +113,23 @@ test('a message stored while the first page is being read appears', async () => 
     expect(getKeys().at(-1)).toBe(lateMessage.key);
 });
 
+test('messages that move while the first page is being read appear at their new positions', async () => {
+    const { open, messenger, getKeys, keys } = await setUpTimeline({ messageCount: 3 });
+    const { loadFirstUnread, moveToEnd } = messenger.history;
+    jest.spyOn(messenger.history, 'loadFirstUnread').mockImplementationOnce(async conversationId => {
+        await messenger.records.transact(async transaction => {
+            await moveToEnd(transaction, keys[0]);
+            await moveToEnd(transaction, keys[1]);
+        });
+        await messenger.conversations.markRead(conversationId);
+        return loadFirstUnread(conversationId);
+    });
+
+    await open();
+
+    expect(getKeys()).toEqual([keys[2], keys[0], keys[1]]);
+});
+
 test('a new message is not appended to a window in the middle of history', async () => {
     const { open, messenger, getKeys, keys } = await setUpTimeline({ messageCount: 200 });
     await open({ messageKey: keys[0] });

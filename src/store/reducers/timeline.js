@@ -177,7 +177,8 @@ const timelineSlice = createSlice({
             }
         }),
         messageRemoved: forMessage((timeline, message) => {
-            const index = timeline.entries.findIndex(entry => entry.key === message.key);
+            // By sequence: a repeated event of a moved message must not remove it from its new position.
+            const index = timeline.entries.findIndex(entry => entry.sequence === message.sequence);
             if (index >= 0) {
                 removeEntries(timeline, index, 1);
             }

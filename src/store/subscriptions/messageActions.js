@@ -1,6 +1,6 @@
 import { messageAdded, messageChanged, messageRemoved } from '~/store/reducers/timeline';
 
-const ACTION_CREATORS = { messageAdded, messageChanged, messageRemoved };
+const ACTION_CREATORS = { messageAdded, messageChanged, messageRemoved, messageMoved: messageRemoved };
 
 /** Passes each stored message event to `onAction` as a timeline action. Returns the unsubscribe function. */
 export function subscribeToMessageActions(messenger, onAction) {

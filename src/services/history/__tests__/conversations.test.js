@@ -105,6 +105,17 @@ describe('deleting a chat', () => {
         expect(await store.conversations.loadAll()).toEqual([]);
     });
 
+    test('forgets the notice that a queued message would move after', async () => {
+        await store.receiveText('hello');
+        await store.records.transact(transaction =>
+            store.history.addNotice(transaction, store.conversationId, { kind: 'key_changed' }),
+        );
+
+        await store.conversations.remove(store.conversationId);
+
+        expect((await store.getConversation()).lastReaderNoticeSequence).toBe(0);
+    });
+
     test('runs the removal hook for every message', async () => {
         const removalHook = jest.fn();
         store.history.addRemovalHook(removalHook);

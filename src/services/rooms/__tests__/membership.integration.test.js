@@ -164,6 +164,19 @@ describe('the notice of a join', () => {
         expect(await listLastContents(2)).toMatchObject([{ text: 'hello' }, JOIN_NOTICE]);
     });
 
+    test('follows an own message that was delivered before the join, but whose `sent` was lost', async () => {
+        const { roomId, bob, addMember, listLastContents } = await createRoomOfTwo();
+        bob.socket.filterIncoming = dropFrames('sent');
+        await sendAndWait(bob, roomId, 'hello');
+        await addMember();
+        await waitForNotice(bob, roomId, 'member_joined');
+
+        bob.adapters.network.dropSockets();
+        await waitUntil(() => bob.messenger.outbox.isEmpty());
+
+        expect(await listLastContents(2)).toMatchObject([{ text: 'hello' }, JOIN_NOTICE]);
+    });
+
     test('precedes the approving admin’s message when the hint is late', async () => {
         const { roomId, admin, bob, addMember, listLastContents } = await createRoomOfTwo();
         bob.socket.filterIncoming = dropFrames('room_changed');
