@@ -23,6 +23,10 @@ describe('isRightToLeft', () => {
     ])('follows the first letter of "%s"', (text, expected) => {
         expect(isRightToLeft(text)).toBe(expected);
     });
+
+    test('is true for text with a right-to-left override', () => {
+        expect(isRightToLeft('hello \u202Eworld')).toBe(true);
+    });
 });
 
 describe('splitLinks', () => {

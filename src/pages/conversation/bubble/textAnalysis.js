@@ -10,6 +10,7 @@ const EMOJI_VARIATION_SELECTOR = '\uFE0F';
 const LETTER_PATTERN = /\p{L}/u;
 // Hebrew, Arabic, Syriac, Thaana, N'Ko and their presentation forms.
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+const RIGHT_TO_LEFT_OVERRIDE = '\u202E';
 const BIDI_CONTROL_PATTERN = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const WEB_ADDRESS_PATTERN = /^https?:\/\//i;
 
@@ -35,9 +36,12 @@ export function isShortEmojiText(text) {
     return graphemes.length > 0 && graphemes.length <= MAX_LARGE_EMOJI_COUNT && graphemes.every(isEmoji);
 }
 
-/** A text's direction is that of its first letter, as in the Unicode bidirectional algorithm. */
+/**
+ * A text's direction is that of its first letter, as in the Unicode bidirectional algorithm. An override also reverses
+ * whatever follows the text, such as the space that a bubble reserves for its time.
+ */
 export function isRightToLeft(text) {
-    return RIGHT_TO_LEFT_PATTERN.test(LETTER_PATTERN.exec(text)?.[0] ?? '');
+    return text.includes(RIGHT_TO_LEFT_OVERRIDE) || RIGHT_TO_LEFT_PATTERN.test(LETTER_PATTERN.exec(text)?.[0] ?? '');
 }
 
 /**

@@ -77,6 +77,18 @@ test('a draft replaces a message that has been read', async () => {
     expect(getRow(/Draft: Maybe/)).toBeOnTheScreen();
 });
 
+test('a closed conversation does not show its draft', async () => {
+    const fields = {
+        lastMessage: createTextMessage('Lunch?'),
+        draft: { text: 'Maybe' },
+        closedReason: 'account_deleted',
+    };
+    await renderChats([createDirectConversation('marsh_fox', fields)]);
+
+    expect(screen.queryByText(/Maybe/)).toBeNull();
+    expect(getRow(/marsh_fox/)).toBeOnTheScreen();
+});
+
 test('an unread message replaces a draft', async () => {
     await renderChats([
         createDirectConversation('marsh_fox', {

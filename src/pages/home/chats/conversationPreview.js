@@ -18,7 +18,7 @@ function getSenderPrefix({ kind, lastMessage }) {
  */
 export function getConversationPreview(conversation) {
     const { draft, lastMessage, unreadCount } = conversation;
-    if (draft && unreadCount === 0) {
+    if (draft && unreadCount === 0 && !conversation.closedReason) {
         const fallbackText = draft.attachments?.length || draft.caption ? 'Attachment' : 'Reply';
         return { prefix: 'Draft:', prefixColor: 'accent', text: toSingleLine(draft.text || fallbackText) };
     }
