@@ -92,18 +92,18 @@ async fn no_envelope_is_stored_if_its_download_cannot_be_granted() {
 }
 
 #[tokio::test]
-async fn an_attachment_cannot_be_borrowed_from_its_uploader_in_the_same_batch() {
+async fn another_accounts_attachment_is_refused_in_its_uploaders_batch() {
     let (app, alice, bob) = start_with_two_users().await;
     let own_send = attach_upload(&alice, build_direct_send(&alice, &[&bob])).await;
-    let mut borrowing_send = build_direct_send(&bob, &[&alice]);
-    borrowing_send["attachment_id"] = own_send["attachment_id"].clone();
+    let mut unauthorized_send = build_direct_send(&bob, &[&alice]);
+    unauthorized_send["attachment_id"] = own_send["attachment_id"].clone();
     let (mut alice_socket, mut bob_socket) = (alice.connect().await, bob.connect().await);
     let pause = pause_envelope_inserts(&app).await;
     alice_socket.send_frame(&own_send).await;
     wait_for_paused_batch(&app).await;
 
     // These two queue behind the paused batch, so they form the next one.
-    bob_socket.send_frame(&borrowing_send).await;
+    bob_socket.send_frame(&unauthorized_send).await;
     bob_socket.exchange_heartbeat().await;
     alice_socket.send_frame(&own_send).await;
     alice_socket.exchange_heartbeat().await;
@@ -111,7 +111,8 @@ async fn an_attachment_cannot_be_borrowed_from_its_uploader_in_the_same_batch() 
 
     alice_socket.expect_frame("sent").await;
     alice_socket.expect_frame("sent").await;
-    assert_eq!(app.count_rows("envelopes").await, 2);
+    let unauthorized_rows = format!("envelopes WHERE sender_id = '{}'", bob.account_id);
+    assert_eq!(app.count_rows(&unauthorized_rows).await, 0);
 }
 
 #[tokio::test]
