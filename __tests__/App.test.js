@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MutationObserver, onlineManager } from '@tanstack/react-query';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 
 import AppProviders from '~/pages/root/AppProviders';
 import ErrorBoundary from '~/pages/root/ErrorBoundary';
@@ -92,6 +92,22 @@ test('while locked, the view tree and the Redux state hold no message text', asy
 
     expect(screen.queryByText(new RegExp(MESSAGE_TEXT), { includeHiddenElements: true })).toBeNull();
     expect(JSON.stringify(getStore().getState())).not.toContain(MESSAGE_TEXT);
+});
+
+test('leaving while the password is being checked does not leave it in the field', async () => {
+    await seedDevice();
+    render(<App adapters={adapters} />);
+    await findText('Tacet is locked');
+    await fillFields({ Password: PASSWORD });
+    const { get } = adapters.secureStorage;
+    jest.spyOn(adapters.secureStorage, 'get').mockImplementationOnce(name => {
+        adapters.appState.setState('background');
+        return get(name);
+    });
+
+    await pressControl('Unlock');
+
+    await waitFor(() => expect(screen.getByLabelText('Password')).toHaveDisplayValue(''), WAIT_OPTIONS);
 });
 
 test('a mutation runs while the device is offline', async () => {

@@ -36,11 +36,13 @@ export default function SignedInScreen({ pendingLink, onLinkHandled }) {
     // Lock stays on screen while React renders the navigator in short tasks. Locking is never deferred.
     const deferredPhase = useDeferredValue(phase);
     const isOnboarding = useSelector(state => selectSession(state).isOnboarding);
+    const lockCount = useSelector(state => selectSession(state).lockCount);
     // As state, it would render the navigator a second time after each navigation.
     const navigationStateRef = useRef(undefined);
 
     if (phase === 'locked' || deferredPhase === 'locked') {
-        return <LockNavigator />;
+        // Lock can stay mounted across an unlock, and must not keep the password that was accepted.
+        return <LockNavigator key={lockCount} />;
     }
     return (
         <>

@@ -59,7 +59,7 @@ export function createSession({ adapters, secrets, events, foreground, attachmen
             throw error;
         }
         if (foreground.hasUserLeft()) {
-            publishState({ ...statePatch, phase: 'locked' });
+            publishState({ ...statePatch, phase: 'locked', lockCount: state.lockCount + 1 });
             await newMessenger.stop();
             return;
         }
@@ -153,7 +153,7 @@ export function createSession({ adapters, secrets, events, foreground, attachmen
     /** Resolves when the messenger has stopped, also if an earlier call began to stop it. */
     function lock() {
         if (messenger) {
-            stopMessenger({ phase: 'locked' });
+            stopMessenger({ phase: 'locked', lockCount: state.lockCount + 1 });
         }
         return runTransition(() => messengerStopPromise);
     }
