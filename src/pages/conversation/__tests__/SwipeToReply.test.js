@@ -1,41 +1,25 @@
 import { Text } from 'react-native';
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { renderWithProviders } from '../../../../dev/testing/renderScreen';
-import SwipeToReply, { SwipeArea } from '../timeline/SwipeToReply';
+import SwipeToReply from '../timeline/SwipeToReply';
 
 const FULL_SWIPE_DISTANCE = 100;
 
-function renderRows() {
+function renderRow({ isEnabled = true } = {}) {
     const onReply = jest.fn();
     renderWithProviders(
-        <SwipeArea>
-            {['first', 'second', 'disabled'].map(name => (
-                <SwipeToReply key={name} isEnabled={name !== 'disabled'} onReply={() => onReply(name)}>
-                    <Text>{name}</Text>
-                </SwipeToReply>
-            ))}
-        </SwipeArea>,
+        <SwipeToReply isEnabled={isEnabled} onReply={onReply}>
+            <Text>Lunch?</Text>
+        </SwipeToReply>,
     );
     return onReply;
 }
 
-/** Runs the capture phase of a touch, which `fireEvent` lacks: the outermost view first. */
-function touchText(text) {
-    const handlers = [];
-    for (let element = screen.getByText(text); element; element = element.parent) {
-        if (typeof element.type === 'string') {
-            handlers.unshift(element.props.onStartShouldSetResponderCapture);
-        }
-    }
-    act(() => handlers.forEach(handler => handler?.()));
-}
-
-async function swipeText(text, translationX = FULL_SWIPE_DISTANCE) {
-    touchText(text);
-    await act(async () =>
+function swipeRow(translationX) {
+    return act(async () =>
         fireGestureHandler(getByGestureTestId('swipe-to-reply'), [
             { state: State.ACTIVE, translationX: 0 },
             { state: State.ACTIVE, translationX },
@@ -44,28 +28,26 @@ async function swipeText(text, translationX = FULL_SWIPE_DISTANCE) {
     );
 }
 
-test('a swipe replies to the row where it started', async () => {
-    const onReply = renderRows();
-    touchText('first');
+test('a full swipe replies', async () => {
+    const onReply = renderRow();
 
-    await swipeText('second');
+    await swipeRow(FULL_SWIPE_DISTANCE);
 
-    expect(onReply.mock.calls).toEqual([['second']]);
+    expect(onReply).toHaveBeenCalledTimes(1);
 });
 
 test('a short swipe does not reply', async () => {
-    const onReply = renderRows();
+    const onReply = renderRow();
 
-    await swipeText('first', 30);
+    await swipeRow(30);
 
     expect(onReply).not.toHaveBeenCalled();
 });
 
-test('a swipe on a disabled row does not reply to the row touched before it', async () => {
-    const onReply = renderRows();
-    touchText('first');
+test('a swipe on a disabled row does not reply', async () => {
+    const onReply = renderRow({ isEnabled: false });
 
-    await swipeText('disabled');
+    await swipeRow(FULL_SWIPE_DISTANCE);
 
     expect(onReply).not.toHaveBeenCalled();
 });

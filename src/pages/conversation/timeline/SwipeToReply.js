@@ -1,4 +1,4 @@
-import { createContext, use, useId, useMemo, useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -14,24 +14,39 @@ const OVERSHOOT_RESISTANCE = 0.2;
 // The screen's left edge belongs to the system's back gesture.
 const BACK_GESTURE_WIDTH = 24;
 
-const SwipeContext = createContext(null);
+function ReplyIcon({ offset }) {
+    const iconStyle = useAnimatedStyle(() => {
+        const progress = Math.min(1, offset.get() / REPLY_DISTANCE);
+        return { opacity: progress, transform: [{ scale: 0.5 + progress / 2 }] };
+    });
+    return (
+        <Animated.View aria-hidden style={[styles.icon, iconStyle]}>
+            <AppIcon name="reply" size={22} color="accent" />
+        </Animated.View>
+    );
+}
 
-function useReplyGesture({ offset, touchedRowId, onReply }) {
+/** Each row has its own gesture, so the UI thread knows the swiped row even while JavaScript is busy. */
+export default function SwipeToReply({ isEnabled, style, onReply, children }) {
     const { haptics } = useAdapters();
+    const offset = useSharedValue(0);
+    // The icon is transparent at rest, so a row mounts it only at its first swipe.
+    const [hasBeenSwiped, setHasBeenSwiped] = useState(false);
 
     function playThresholdHaptic() {
         haptics.play('longPress');
     }
 
-    return Gesture.Pan()
+    const panGesture = Gesture.Pan()
         .withTestId('swipe-to-reply')
+        .enabled(isEnabled)
         .hitSlop({ left: -BACK_GESTURE_WIDTH })
         .activeOffsetX(ACTIVATION_DISTANCE)
         .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .onStart(() => {
+            scheduleOnRN(setHasBeenSwiped, true);
+        })
         .onUpdate(({ translationX }) => {
-            if (touchedRowId.get() === null) {
-                return;
-            }
             if (translationX >= REPLY_DISTANCE && offset.get() < REPLY_DISTANCE) {
                 scheduleOnRN(playThresholdHaptic);
             }
@@ -44,90 +59,19 @@ function useReplyGesture({ offset, touchedRowId, onReply }) {
             }
             offset.set(withTiming(0, { duration: 180 }));
         });
-}
 
-/** Holds the one pan gesture of every SwipeToReply inside it. A gesture for each row is costly to mount and recycle. */
-export function SwipeArea({ children }) {
-    const offset = useSharedValue(0);
-    const touchedRowId = useSharedValue(null);
-    const onReplyRef = useRef(null);
-
-    const context = useMemo(
-        () => ({
-            offset,
-            touchedRowId,
-            /** `row` is `{id, onReply}`, or null for a touch that cannot start a reply. */
-            setTouchedRow(row) {
-                offset.set(0);
-                touchedRowId.set(row?.id ?? null);
-                onReplyRef.current = row?.onReply;
-            },
-        }),
-        [offset, touchedRowId],
-    );
-
-    /** Runs before the handler of a row, and never claims the touch. */
-    function handleTouchCapture() {
-        context.setTouchedRow(null);
-        return false;
-    }
-
-    const panGesture = useReplyGesture({ offset, touchedRowId, onReply: () => onReplyRef.current?.() });
+    const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
     return (
-        <SwipeContext value={context}>
-            <GestureDetector gesture={panGesture} touchAction="pan-y">
-                <View collapsable={false} style={styles.area} onStartShouldSetResponderCapture={handleTouchCapture}>
-                    {children}
-                </View>
-            </GestureDetector>
-        </SwipeContext>
-    );
-}
-
-function ReplyIcon({ rowId }) {
-    const { offset, touchedRowId } = use(SwipeContext);
-    const iconStyle = useAnimatedStyle(() => {
-        const progress = touchedRowId.get() === rowId ? Math.min(1, offset.get() / REPLY_DISTANCE) : 0;
-        return { opacity: progress, transform: [{ scale: 0.5 + progress / 2 }] };
-    });
-    return (
-        <Animated.View aria-hidden style={[styles.icon, iconStyle]}>
-            <AppIcon name="reply" size={22} color="accent" />
-        </Animated.View>
-    );
-}
-
-/** The content of a row inside a SwipeArea. The reply icon is positioned in the parent view. */
-export default function SwipeToReply({ isEnabled, style, onReply, children }) {
-    const { offset, touchedRowId, setTouchedRow } = use(SwipeContext);
-    const rowId = useId();
-    // The icon is transparent at rest, so a row mounts it only at its first touch.
-    const [hasBeenTouched, setHasBeenTouched] = useState(false);
-
-    function handleTouchCapture() {
-        if (isEnabled) {
-            setTouchedRow({ id: rowId, onReply });
-            setHasBeenTouched(true);
-        }
-        return false;
-    }
-
-    const contentStyle = useAnimatedStyle(() => ({
-        transform: [{ translateX: touchedRowId.get() === rowId ? offset.get() : 0 }],
-    }));
-
-    return (
-        <>
-            {hasBeenTouched && <ReplyIcon rowId={rowId} />}
-            <Animated.View style={[style, contentStyle]} onStartShouldSetResponderCapture={handleTouchCapture}>
-                {children}
-            </Animated.View>
-        </>
+        <GestureDetector gesture={panGesture} touchAction="pan-y">
+            <View collapsable={false}>
+                {hasBeenSwiped && <ReplyIcon offset={offset} />}
+                <Animated.View style={[style, contentStyle]}>{children}</Animated.View>
+            </View>
+        </GestureDetector>
     );
 }
 
 const styles = StyleSheet.create({
-    area: { flex: 1 },
     icon: { position: 'absolute', top: 0, bottom: 0, left: SPACING.lg, justifyContent: 'center' },
 });

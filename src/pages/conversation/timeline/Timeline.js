@@ -10,7 +10,6 @@ import { selectTimeline } from '~/store/reducers/timeline';
 
 import { useConversationContext } from '../ConversationContext';
 import MessageList from './MessageList';
-import { SwipeArea } from './SwipeToReply';
 import TimelineStart from './TimelineStart';
 
 function selectSummary(state, timelineId) {
@@ -43,11 +42,7 @@ function Timeline({ onRetry }) {
                     onRetry={onRetry}
                 />
             )}
-            {status === 'ready' && !isEmpty && (
-                <SwipeArea>
-                    <MessageList key={generation} />
-                </SwipeArea>
-            )}
+            {status === 'ready' && !isEmpty && <MessageList key={generation} />}
             {status === 'ready' && isEmpty && !hasMore && (
                 <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.empty}>
                     <TimelineStart />
