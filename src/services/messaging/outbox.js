@@ -96,7 +96,7 @@ export function createOutbox({ adapters: { clock }, events, localStore, connecti
     async function moveAfterReaderNotice(transaction, conversationId, oldestMessageKey) {
         const message = await history.getMessage(oldestMessageKey, transaction);
         const { lastReaderNoticeSequence = 0 } = await conversations.get(conversationId, transaction);
-        if (message === null || message.sequence >= lastReaderNoticeSequence) {
+        if (message?.status !== 'sending' || message.sequence >= lastReaderNoticeSequence) {
             return;
         }
         for (const messageKey of await queue.listMessageKeys(transaction, conversationId)) {

@@ -7,7 +7,6 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { useIncrementalMount } from '~/components/useIncrementalMount';
 import { SPACING } from '~/global/theme';
 import { loadNewerMessages, loadOlderMessages } from '~/store/actions/timeline';
-import { useMessengerEvent } from '~/store/hooks';
 import { selectTimeline } from '~/store/reducers/timeline';
 
 import { useConversationContext } from '../ConversationContext';
@@ -20,6 +19,7 @@ import { buildTimelineItems } from './timelineItems';
 import TimelineStart from './TimelineStart';
 import UnreadDivider from './UnreadDivider';
 import { useFollowLatest } from './useFollowLatest';
+import { useOwnMessageAdded } from './useOwnMessageAdded';
 import { useScrollToHighlight } from './useScrollToHighlight';
 
 const PAGE_THRESHOLD = 1.5;
@@ -65,6 +65,7 @@ export default function MessageList() {
     const dispatch = useDispatch();
     const { conversationId, timelineId } = useConversationContext();
     const listRef = useRef(null);
+    const olderPageLoadRef = useRef(null);
     const isAnimated = !useReducedMotion();
     const messageWindow = useSelector(state => selectWindow(state, timelineId), shallowEqual);
     const items = useMemo(() => buildTimelineItems(messageWindow), [messageWindow]);
@@ -72,27 +73,29 @@ export default function MessageList() {
     const { listProps, scrollToLatest, scrollToIndex } = useFollowLatest({
         listRef,
         isAnimated,
-        onLeaveEnd: loadOlderIfNearStart,
+        onScrollUp: loadOlderIfNearStart,
     });
     const { drawDistance, onLoad } = useIncrementalMount({ startsAtFullHeight: true });
     const markViewedRead = useMarkViewedRead(conversationId);
 
     useScrollToHighlight(messageKey => scrollToIndex(items.findIndex(item => item.key === messageKey)));
 
-    useMessengerEvent('messageAdded', message => {
-        if (message.conversationId === conversationId && message.status === 'sending') {
-            scrollToLatest();
-        }
-    });
+    useOwnMessageAdded(conversationId, scrollToLatest);
 
     // FlashList scrolls back to a row whose key outlasts a burst, and so renders every row twice.
     const getItemKey = item => `${messageWindow.burstCount}:${item.key}`;
 
     /** A burst can drop the oldest messages of a list that is near its start, and `onStartReached` does not repeat. */
     function loadOlderIfNearStart({ offset, visibleHeight }) {
-        if (offset <= PAGE_THRESHOLD * visibleHeight) {
-            dispatch(loadOlderMessages(timelineId));
+        if (messageWindow.hasOlder && offset <= PAGE_THRESHOLD * visibleHeight) {
+            loadOlderPage();
         }
+    }
+
+    function loadOlderPage() {
+        olderPageLoadRef.current ??= dispatch(loadOlderMessages(timelineId)).finally(() => {
+            olderPageLoadRef.current = null;
+        });
     }
 
     function handleLoad() {

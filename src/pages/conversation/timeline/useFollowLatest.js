@@ -12,9 +12,9 @@ const END_TOLERANCE = 48;
  * Keeps the list at its end until the user scrolls up, and maintains the timeline's `isAtLatest`.
  *
  * FlashList's `autoscrollToBottomThreshold` decides by distance alone, so it stops following when messages arrive
- * faster than it scrolls. Here only an upward scroll stops it, and calls `onLeaveEnd({offset, visibleHeight})`.
+ * faster than it scrolls. Here only an upward scroll stops it. Each one calls `onScrollUp({offset, visibleHeight})`.
  */
-export function useFollowLatest({ listRef, isAnimated, onLeaveEnd }) {
+export function useFollowLatest({ listRef, isAnimated, onScrollUp }) {
     const store = useStore();
     const dispatch = useDispatch();
     const { timelineId } = useConversationContext();
@@ -64,10 +64,8 @@ export function useFollowLatest({ listRef, isAnimated, onLeaveEnd }) {
             setIsAtLatest(true);
         } else if (previous?.contentHeight === metrics.contentHeight && metrics.offset < previous.offset) {
             // With a changed content height, a smaller offset can be the list's own correction.
-            if (getTimeline().isAtLatest) {
-                setIsAtLatest(false);
-                onLeaveEnd(metrics);
-            }
+            setIsAtLatest(false);
+            onScrollUp(metrics);
         }
     }
 
