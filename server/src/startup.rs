@@ -2,6 +2,7 @@
 
 use std::net::{SocketAddr, TcpListener};
 use std::sync::Arc;
+use std::time::Duration;
 
 use actix_web::dev::Server;
 use actix_web::middleware::from_fn;
@@ -21,6 +22,9 @@ use crate::state::AppState;
 use crate::{database, jobs, metrics, routes, tls};
 
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
+/// Longer than the 60 s for which load balancers commonly reuse an idle connection. A request fails
+/// if it is written just as the server closes its connection, so the client should close first.
+const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(75);
 /// Fits the reconnections after a restart. The OS caps it, on Linux at `net.core.somaxconn`.
 const LISTEN_BACKLOG: i32 = 4096;
 /// Sockets are long-lived, so the limit that matters is the process's open file limit.
@@ -125,7 +129,7 @@ fn configure_listener(listener: &TcpListener) -> std::io::Result<()> {
     // Accepted connections inherit this. It is the only thing that frees the buffers of a client
     // that has stopped reading.
     #[cfg(target_os = "linux")]
-    socket.set_tcp_user_timeout(Some(std::time::Duration::from_secs(60)))?;
+    socket.set_tcp_user_timeout(Some(Duration::from_secs(60)))?;
     socket.listen(LISTEN_BACKLOG)
 }
 
@@ -161,6 +165,7 @@ fn create_api_server(
     })
     .workers(worker_count)
     .max_connections(MAX_CONNECTIONS_PER_WORKER)
+    .keep_alive(KEEP_ALIVE_TIMEOUT)
     .disable_signals()
     .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS);
     let server = match tls_config {
